@@ -1,0 +1,46 @@
+import { calculateDayFigures } from './dayBoundary';
+import type { FeedRecord } from './feedRecord';
+import { partitionTrades } from './recordTrades';
+import type { AccountState, MonthlyResult } from '../accounts/account';
+import { calculateNetProfit, type ClosedTrade } from '../accounts/trade';
+import { getServerMonth } from '../time/serverTime';
+
+/** Keeps the account document below Firestore's 1 MiB limit. Equity still covers every open trade. */
+const MAX_STORED_OPEN_TRADES = 1000;
+
+export interface FigureUpdate<Account extends AccountState> {
+  account: Account;
+  closedTrades: ClosedTrade[];
+}
+
+function addToMonthlyResult(result: MonthlyResult | null, trade: ClosedTrade): MonthlyResult {
+  const period = getServerMonth(trade.closeDay);
+  if (result !== null && result.period > period) return result;
+  const previousProfitCents = result?.period === period ? result.netProfitCents : 0;
+  return { period, netProfitCents: previousProfitCents + calculateNetProfit(trade) };
+}
+
+/** Copies a deduplicated record's figures into the account without evaluating any objective. */
+export function updateFigures<Account extends AccountState>(
+  account: Account,
+  record: FeedRecord,
+): FigureUpdate<Account> {
+  const trades = partitionTrades(record, account.openTrades);
+  const openDays = [...trades.openTrades, ...trades.closedTrades].map((trade) => trade.openDay);
+  const tradingDates = [...new Set([...account.tradingDates, ...openDays])].sort();
+  return {
+    account: {
+      ...account,
+      ...calculateDayFigures(account, record, trades),
+      balanceCents: record.balanceCents,
+      equityCents: record.equityCents,
+      highWatermarkCents: Math.max(account.highWatermarkCents, record.equityCents),
+      openTrades: trades.openTrades.slice(0, MAX_STORED_OPEN_TRADES),
+      tradingDates,
+      tradingDays: tradingDates.length,
+      monthlyResult: trades.closedTrades.reduce(addToMonthlyResult, account.monthlyResult),
+      lastRecordAt: record.recordedAt,
+    },
+    closedTrades: trades.closedTrades,
+  };
+}

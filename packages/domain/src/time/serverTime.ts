@@ -1,0 +1,23 @@
+import { MINUTE_MS, type EpochMs } from './durations';
+
+/** A date on the MT5 server's clock, as `YYYY-MM-DD`. */
+export type ServerDay = string;
+
+/** Reads the UTC offset of an ISO 8601 time that ends in `Z` or `±HH:MM`. */
+export function parseUtcOffsetMinutes(isoTime: string): number {
+  const wallClockTime = isoTime.replace(/[+-]\d\d:\d\d$/, 'Z');
+  return (Date.parse(wallClockTime) - Date.parse(isoTime)) / MINUTE_MS;
+}
+
+export function getServerDay(time: EpochMs, utcOffsetMinutes: number): ServerDay {
+  return new Date(time + utcOffsetMinutes * MINUTE_MS).toISOString().slice(0, 10);
+}
+
+/** Returns the month of `serverDay` as `YYYY-MM`. */
+export function getServerMonth(serverDay: ServerDay): string {
+  return serverDay.slice(0, 7);
+}
+
+export function getServerDayStart(serverDay: ServerDay, utcOffsetMinutes: number): EpochMs {
+  return Date.parse(`${serverDay}T00:00:00Z`) - utcOffsetMinutes * MINUTE_MS;
+}
