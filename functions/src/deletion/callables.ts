@@ -1,0 +1,3 @@
+import { requestDeletion } from './requestDeletion';
+
+export const deletionCallables = { requestDeletion };

@@ -1,0 +1,3 @@
+import { disableUser } from './disableUser';
+
+export const deletionCommands = { disable_user: disableUser };

@@ -1,0 +1,3 @@
+import { getLeaderboard } from './getLeaderboard';
+
+export const leaderboardCallables = { getLeaderboard };

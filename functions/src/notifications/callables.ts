@@ -1,0 +1,4 @@
+import { registerPushToken } from './registerPushToken';
+import { unregisterPushToken } from './unregisterPushToken';
+
+export const notificationCallables = { registerPushToken, unregisterPushToken };

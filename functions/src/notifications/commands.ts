@@ -1,0 +1,3 @@
+import { sendPush } from './sendPush';
+
+export const notificationCommands = { send_push: sendPush };

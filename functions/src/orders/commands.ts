@@ -1,0 +1,3 @@
+import { executeRefund } from './refunds';
+
+export const orderCommands = { refund_order: executeRefund };

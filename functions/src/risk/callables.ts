@@ -1,0 +1,3 @@
+import { setLossAlert } from './setLossAlert';
+
+export const riskCallables = { setLossAlert };

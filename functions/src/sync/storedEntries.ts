@@ -1,0 +1,89 @@
+import {
+  dropRepeatedEntries,
+  type FeedRecord,
+  type Phase,
+  type TradingAccount,
+} from '@phasecrest/domain';
+import { sumBy, uniq } from 'es-toolkit';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { hashToUint32 } from './sharding';
+import { getAccountCollection } from '../database/collections';
+
+const CHECKSUM_MODULUS = 2 ** 48;
+
+/** The document id of a trade or balance operation. Encoding keeps a "/" in `entryId` out of the path. */
+export function getEntryDocumentId(phase: Phase, entryId: string): string {
+  return `${phase}_${encodeURIComponent(entryId)}`;
+}
+
+export function addToTicketChecksum(checksum: number, tickets: string[]): number {
+  return (checksum + sumBy(tickets, hashToUint32)) % CHECKSUM_MODULUS;
+}
+
+async function filterStoredIds(
+  firestore: Firestore,
+  account: TradingAccount,
+  collectionName: 'trades' | 'balanceOperations',
+  entryIds: string[],
+): Promise<string[]> {
+  if (entryIds.length === 0) return [];
+  const collection = getAccountCollection(firestore, account.id, collectionName);
+  const references = entryIds.map((entryId) =>
+    collection.doc(getEntryDocumentId(account.phase, entryId)),
+  );
+  const snapshots = await firestore.getAll(...references, { fieldMask: [] });
+  return entryIds.filter((_, index) => snapshots[index]?.exists);
+}
+
+/**
+ * Reads only the tickets that can be stored: a trade that closed after the last stored one is new,
+ * and a repeated full history matches the checksum.
+ */
+async function findStoredTickets(
+  firestore: Firestore,
+  account: TradingAccount,
+  record: FeedRecord,
+): Promise<string[]> {
+  const { lastTradeClosedAt } = account;
+  if (lastTradeClosedAt === null) return [];
+
+  const earlierTickets = uniq(
+    record.trades
+      .filter(({ closeTime }) => closeTime !== null && closeTime <= lastTradeClosedAt)
+      .map(({ ticket }) => ticket),
+  );
+  // A gateway can list an already closed trade as open again.
+  const knownOpenTickets = new Set(account.openTrades.map(({ ticket }) => ticket));
+  const reopenedTickets = record.trades
+    .filter(
+      (trade) =>
+        trade.closeTime === null &&
+        trade.openTime <= lastTradeClosedAt &&
+        !knownOpenTickets.has(trade.ticket),
+    )
+    .map(({ ticket }) => ticket);
+
+  if (addToTicketChecksum(0, earlierTickets) === account.ticketChecksum) {
+    return [
+      ...earlierTickets,
+      ...(await filterStoredIds(firestore, account, 'trades', reopenedTickets)),
+    ];
+  }
+  return filterStoredIds(firestore, account, 'trades', [...earlierTickets, ...reopenedTickets]);
+}
+
+/** Returns `record` without the closed trades and balance operations that the phase has stored. */
+export async function dropStoredEntries(
+  firestore: Firestore,
+  account: TradingAccount,
+  record: FeedRecord,
+): Promise<FeedRecord> {
+  const operationIds = record.balanceOperations.map(({ id }) => id);
+  return dropRepeatedEntries(record, {
+    closedTickets: new Set(await findStoredTickets(firestore, account, record)),
+    balanceOperationIds: new Set(
+      await filterStoredIds(firestore, account, 'balanceOperations', operationIds),
+    ),
+  });
+}
