@@ -1,0 +1,24 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../empty-state/EmptyState';
+
+interface ErrorStateProps {
+  title?: string;
+  message: string;
+  onRetry?: () => void;
+}
+
+export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactElement {
+  const { t } = useTranslation('ui');
+  return (
+    <EmptyState
+      icon={CloudAlert}
+      tone="loss"
+      title={title ?? t('loadFailed')}
+      message={message}
+      action={onRetry && { label: t('retry'), onPress: onRetry }}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+declare module '*.svg' {
+  /** Metro's id for the bundled file. */
+  const assetId: number;
+  export default assetId;
+}
