@@ -1,0 +1,16 @@
+import type { AccountCredentials } from '@phasecrest/domain';
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '../../stores/toastStore';
+
+type CopyableField = Exclude<keyof AccountCredentials, 'platform'>;
+
+/** Returns a function that copies `value` and confirms it without showing it. */
+export function useCopyCredential(): (field: CopyableField, value: string) => Promise<void> {
+  const { t } = useTranslation('credentials');
+  return async (field, value) => {
+    await setStringAsync(value);
+    showToast({ tone: 'profit', message: t(`${field}.copied`) });
+  };
+}
