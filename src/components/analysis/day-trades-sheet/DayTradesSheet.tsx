@@ -1,0 +1,54 @@
+import type { PhaseRecord, ServerDay } from '@phasecrest/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatServerDay } from '../../../formatting/dates';
+import { spacing } from '../../../styles/tokens';
+import { BottomSheet } from '../../ui/bottom-sheet/BottomSheet';
+import { LabeledValueCard } from '../../ui/labeled-value/LabeledValueCard';
+import { MoneyText } from '../../ui/money-text/MoneyText';
+import { ClosedTradeList } from '../closed-trade-list/ClosedTradeList';
+import { useTradeCountLabel } from '../useTradeCountLabel';
+
+interface DayTradesSheetProps {
+  phaseRecord: PhaseRecord;
+  day: ServerDay;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function DayTradesSheet({
+  phaseRecord,
+  day,
+  ...sheetProps
+}: DayTradesSheetProps): ReactElement {
+  const getTradeCountLabel = useTradeCountLabel();
+  const totalRows = phaseRecord.performance.byDay
+    .filter(({ key }) => key === day)
+    .map(({ tradeCount, netProfitCents }) => ({
+      label: getTradeCountLabel(tradeCount),
+      value: <MoneyText cents={netProfitCents} isSigned />,
+    }));
+
+  return (
+    <BottomSheet
+      {...sheetProps}
+      title={formatServerDay(day, 'EEEE d MMM yyyy')}
+      isScrollable={false}
+    >
+      <View style={styles.list}>
+        <ClosedTradeList
+          phaseRecord={phaseRecord}
+          closeDay={day}
+          sortDirection="asc"
+          header={<LabeledValueCard rows={totalRows} />}
+        />
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The list has its own padding, which replaces the sheet's.
+  list: { flex: 1, marginHorizontal: -spacing.md, marginBottom: -spacing.md },
+});

@@ -1,0 +1,33 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import type { PagedResource } from '../../../hooks/usePagedQuery';
+import { PagedList } from '../../ui/paged-list/PagedList';
+
+type PagedResourceListProps<Item> = Pick<
+  ComponentProps<typeof PagedList<Item>>,
+  'renderItem' | 'getItemKey' | 'separator' | 'header' | 'emptyState'
+> & { resource: PagedResource<{ items: Item[]; nextCursor: unknown }> };
+
+/** A `PagedList` that takes its items, paging, refresh and error states from `usePagedQuery`. */
+export function PagedResourceList<Item>({
+  resource,
+  ...listProps
+}: PagedResourceListProps<Item>): ReactElement {
+  const getErrorMessage = useErrorMessage();
+  const error = resource.error ?? resource.refreshError;
+  return (
+    <PagedList
+      {...listProps}
+      items={resource.data ?? []}
+      isLoading={resource.status === 'loading'}
+      errorMessage={error && getErrorMessage(error)}
+      onRetry={resource.retry}
+      hasMore={resource.hasMore}
+      isLoadingMore={resource.isLoadingMore}
+      onLoadMore={resource.loadMore}
+      isRefreshing={resource.isRefreshing}
+      onRefresh={resource.refresh}
+    />
+  );
+}
