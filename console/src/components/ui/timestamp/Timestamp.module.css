@@ -1,0 +1,4 @@
+.timestamp {
+  color: var(--color-textSecondary);
+  white-space: nowrap;
+}

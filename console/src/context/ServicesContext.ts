@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+
+import type { ConsoleServices } from '../services/consoleServices';
+
+export const ServicesContext = createContext<ConsoleServices | null>(null);
