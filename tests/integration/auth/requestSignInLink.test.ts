@@ -1,0 +1,64 @@
+import { describe } from 'vitest';
+
+import { test } from '../../support/integrationTest';
+import { waitForSignInCode } from '../../support/signInCodes';
+import type { TestContext } from '../../support/testContext';
+
+function requestLink(testContext: TestContext, email: string) {
+  return testContext.callAs(null, 'requestSignInLink', { email });
+}
+
+// The tests overlap because the callable delays every response by the same few seconds.
+describe.concurrent('requestSignInLink', () => {
+  test('mails a link to the sign-in page, however the address is typed', async ({
+    testContext,
+    expect,
+  }) => {
+    const { email } = await testContext.createTrader();
+
+    await requestLink(testContext, ` ${email.toUpperCase()} `);
+
+    const code = await waitForSignInCode(testContext, email);
+    expect(await testContext.inbox.listMails()).toMatchObject([
+      { to: email, links: [`${testContext.functionsUrl}/signInPage#code=${code}`] },
+    ]);
+  });
+
+  test('answers a known and an unknown address alike', async ({ testContext, expect }) => {
+    const { email } = await testContext.createTrader();
+
+    const responses = await Promise.all([
+      requestLink(testContext, email),
+      requestLink(testContext, 'unknown@phasecrest.test'),
+    ]);
+
+    expect(responses).toEqual([null, null]);
+  });
+
+  test('answers as usual when the mail server refuses the mail', async ({
+    testContext,
+    expect,
+  }) => {
+    const { email } = await testContext.createTrader();
+    await testContext.inbox.setMailFailure(email, true);
+
+    expect(await requestLink(testContext, email)).toBeNull();
+  });
+
+  test('answers as usual when the mail server never responds', async ({ testContext, expect }) => {
+    const { email } = await testContext.createTrader();
+    testContext.services.mailSender = { sendMail: () => new Promise(() => undefined) };
+
+    expect(await requestLink(testContext, email)).toBeNull();
+  });
+
+  test('refuses the sixth request in a window, for an unknown address too', async ({
+    testContext,
+    expect,
+  }) => {
+    const email = 'unknown@phasecrest.test';
+    await Promise.all(Array.from({ length: 5 }, () => requestLink(testContext, email)));
+
+    await expect(requestLink(testContext, email)).rejects.toMatchObject({ code: 'rate_limited' });
+  });
+});
