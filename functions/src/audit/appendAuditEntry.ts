@@ -12,13 +12,13 @@ interface AuditedChange
   action: CallableName;
 }
 
-/** Adds the audit entry to the batch that commits the operator's change. */
+/** Adds the audit entry to the batch that commits the operator's change, and returns its id. */
 export function appendAuditEntry(
   services: Services,
   batch: WriteBatch,
   operator: Caller,
   change: AuditedChange,
-): void {
+): string {
   const reference = getCollection(services.firestore, 'auditLog').doc();
   batch.create(reference, {
     userId: null,
@@ -30,4 +30,5 @@ export function appendAuditEntry(
     operatorEmail: operator.email,
     createdAt: services.clock.now(),
   });
+  return reference.id;
 }
