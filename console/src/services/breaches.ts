@@ -1,7 +1,6 @@
 import {
   createBreachEquitySeries,
-  getBreachEquityWindow,
-  MAX_BREACH_POINT_COUNT,
+  getBreachPointsQuery,
   type Breach,
   type EquitySample,
 } from '@phasecrest/domain';
@@ -9,14 +8,14 @@ import { orderBy, query, where } from 'firebase/firestore';
 
 import type { ConsoleServices } from './consoleServices';
 import { getAccountCollection } from './firebase/collections';
-import { fetchDocuments, filterByFields, findDocument } from './firebase/queries';
+import { fetchDocuments, findDocument } from './firebase/queries';
 
 export async function fetchBreachEquitySeries(
   services: ConsoleServices,
   breach: Breach,
   startBalanceCents: number,
 ): Promise<EquitySample[]> {
-  const { accountId, phase, breachedAt } = breach;
+  const { accountId, phase } = breach;
   const phaseRecord = await findDocument(
     getAccountCollection(services, accountId, 'phaseRecords'),
     phase,
@@ -24,14 +23,14 @@ export async function fetchBreachEquitySeries(
   if (phaseRecord === null) return [];
 
   const phaseStartedAt = phaseRecord.startedAt;
-  const { resolution } = getBreachEquityWindow(breach, phaseStartedAt);
-  const points = filterByFields(getAccountCollection(services, accountId, 'equityPoints'), {
-    phase,
-    resolution,
-  });
+  const { filters, order, maxCount } = getBreachPointsQuery(breach, phaseStartedAt);
   const latestPoints = await fetchDocuments(
-    query(points, where('at', '<=', breachedAt), orderBy('at', 'desc')),
-    MAX_BREACH_POINT_COUNT,
+    query(
+      getAccountCollection(services, accountId, 'equityPoints'),
+      ...filters.map((filter) => where(...filter)),
+      orderBy(...order),
+    ),
+    maxCount,
   );
   return createBreachEquitySeries({
     evidence: breach,

@@ -1,7 +1,6 @@
 import {
   createBreachEquitySeries,
-  getBreachEquityWindow,
-  MAX_BREACH_POINT_COUNT,
+  getBreachPointsQuery,
   type Breach,
   type EquitySample,
 } from '@phasecrest/domain';
@@ -28,21 +27,20 @@ export async function fetchBreachEquitySeries(
   breach: Breach,
   startBalanceCents: number,
 ): Promise<EquitySample[]> {
-  const { accountId, phase, breachedAt } = breach;
+  const { accountId, phase } = breach;
   const phaseRecord = await findDocument(
     doc(getAccountCollection(firestore, accountId, 'phaseRecords'), phase),
   );
   if (phaseRecord === null) return [];
 
   const phaseStartedAt = phaseRecord.startedAt;
+  const { filters, order, maxCount } = getBreachPointsQuery(breach, phaseStartedAt);
   const latestPoints = await fetchDocuments(
     query(
       getAccountCollection(firestore, accountId, 'equityPoints'),
-      where('phase', '==', phase),
-      where('resolution', '==', getBreachEquityWindow(breach, phaseStartedAt).resolution),
-      where('at', '<=', breachedAt),
-      orderBy('at', 'desc'),
-      limit(MAX_BREACH_POINT_COUNT),
+      ...filters.map((filter) => where(...filter)),
+      orderBy(...order),
+      limit(maxCount),
     ),
   );
   return createBreachEquitySeries({

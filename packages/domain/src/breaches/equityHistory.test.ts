@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { createBreachEquitySeries } from './equityHistory';
+import { createBreachEquitySeries, getBreachPointsQuery } from './equityHistory';
 import type { BreachEvidence } from '../accounts/history';
 import type { EquityPoint } from '../equity/equityPoint';
 import { createBreachEvidence, MAX_DRAWDOWN_EVIDENCE } from '../testing/breachFixtures';
@@ -43,5 +43,18 @@ test('a max drawdown series includes the earlier days of the phase', () => {
   expect(createSeries(MAX_DRAWDOWN_EVIDENCE)[0]).toEqual({
     at: Date.parse(createServerTime(8, '11:45:00')),
     equityCents: 1_000_000,
+  });
+});
+
+test('the query selects the phase’s points up to the breach, newest first', () => {
+  const breach = { ...createBreachEvidence(), phase: 'phase2' };
+
+  expect(getBreachPointsQuery(breach, PHASE_STARTED_AT)).toMatchObject({
+    filters: [
+      ['phase', '==', 'phase2'],
+      ['resolution', '==', 'm5'],
+      ['at', '<=', breach.breachedAt],
+    ],
+    order: ['at', 'desc'],
   });
 });

@@ -1,4 +1,4 @@
-import type { BreachEvidence } from '../accounts/history';
+import type { Breach, BreachEvidence, EquityPointDocument } from '../accounts/history';
 import type { EquityPoint, EquitySample } from '../equity/equityPoint';
 import { getEquityWindow, MAX_WINDOW_POINT_COUNT, type EquityWindow } from '../equity/equityRanges';
 import { createEquitySeries } from '../equity/equitySeries';
@@ -11,6 +11,13 @@ export const MAX_BREACH_POINT_COUNT = MAX_WINDOW_POINT_COUNT + 1;
 /** How much of the level line before the first change in equity a chart keeps. */
 const MAX_IDLE_DURATION_MS = 15 * MINUTE_MS;
 
+/** The arguments of Firestore's `where`, `orderBy` and `limit`. */
+interface EquityPointsQuery {
+  filters: [field: keyof EquityPointDocument, operator: '==' | '<=', value: string | number][];
+  order: [field: keyof EquityPointDocument, direction: 'desc'];
+  maxCount: number;
+}
+
 interface BreachSeriesInputs {
   evidence: BreachEvidence;
   /** The latest points of the window's resolution up to `breachedAt`, newest first. */
@@ -20,7 +27,7 @@ interface BreachSeriesInputs {
 }
 
 /** Covers the period that the rule measures: the server day, or the whole phase. */
-export function getBreachEquityWindow(
+function getBreachEquityWindow(
   { rule, serverTime, breachedAt }: BreachEvidence,
   phaseStartedAt: EpochMs,
 ): EquityWindow {
@@ -28,6 +35,19 @@ export function getBreachEquityWindow(
   const serverDay = getServerDay(breachedAt, utcOffsetMinutes);
   const range = rule === 'daily_loss' ? 'today' : 'phase';
   return getEquityWindow(range, { serverDay, utcOffsetMinutes }, phaseStartedAt);
+}
+
+/** Selects the `latestPoints` of `createBreachEquitySeries` from the account's `equityPoints`. */
+export function getBreachPointsQuery(breach: Breach, phaseStartedAt: EpochMs): EquityPointsQuery {
+  return {
+    filters: [
+      ['phase', '==', breach.phase],
+      ['resolution', '==', getBreachEquityWindow(breach, phaseStartedAt).resolution],
+      ['at', '<=', breach.breachedAt],
+    ],
+    order: ['at', 'desc'],
+    maxCount: MAX_BREACH_POINT_COUNT,
+  };
 }
 
 /** Idle hours before the first trade would otherwise take most of the chart's width. */
