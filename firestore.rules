@@ -49,6 +49,67 @@ service cloud.firestore {
       return value is int && math.abs(value - request.time.toMillis()) <= 24 * 60 * 60 * 1000;
     }
 
+    // True if the same commit advances the user's counter of `collectionName` for `documentId`.
+    function isCountedWrite(collectionName, documentId) {
+      let counter = getAfter(
+        /databases/$(database)/documents/users/$(request.auth.uid)/writeCounters/$(collectionName)
+      ).data;
+      return counter.committedAt == request.time && documentId in counter.documentIds;
+    }
+
+    // Limits the rate of a user's commits to one collection. A commit either adds 1 to the count
+    // of the current window, or starts a new window once the current one is 60 s old.
+    match /users/{userId}/writeCounters/{collectionName} {
+      function getLimits() {
+        return {
+          'users': { 'commitsPerWindow': 60, 'documentsPerCommit': 1 },
+          'payoutMethods': { 'commitsPerWindow': 30, 'documentsPerCommit': 1 },
+          'notifications': { 'commitsPerWindow': 60, 'documentsPerCommit': 100 },
+          'tickets': { 'commitsPerWindow': 1, 'documentsPerCommit': 1 }
+        }[collectionName];
+      }
+
+      function isValidCounter(counter) {
+        let maxDocumentCount = getLimits().documentsPerCommit;
+        let maxIdLength = 200;
+        return hasExactFields(counter, [
+            'windowStartedAt', 'commitCount', 'committedAt', 'documentIds'
+          ])
+          && counter.committedAt == request.time
+          && counter.documentIds.size() <= maxDocumentCount
+          && counter.documentIds.join('').size() <= maxDocumentCount * maxIdLength;
+      }
+
+      function isWindowFull() {
+        return resource.data.commitCount >= getLimits().commitsPerWindow;
+      }
+
+      function canStartWindow() {
+        return resource == null
+          || request.time >= resource.data.windowStartedAt + duration.value(60, 's');
+      }
+
+      function startsWindow(counter) {
+        return counter.windowStartedAt == request.time && counter.commitCount == 1;
+      }
+
+      function continuesWindow(counter) {
+        return counter.windowStartedAt == resource.data.windowStartedAt
+          && counter.commitCount == resource.data.commitCount + 1;
+      }
+
+      allow create, update: if isWritingOwner(userId)
+        && isValidCounter(request.resource.data)
+        && startsWindow(request.resource.data)
+        && canStartWindow();
+      allow update: if isWritingOwner(userId)
+        && isValidCounter(request.resource.data)
+        && continuesWindow(request.resource.data)
+        && !isWindowFull();
+      // A denial carries no reason, so the app asks whether the limit is reached with this read.
+      allow get: if isVerifiedOwner(userId) && !canStartWindow() && isWindowFull();
+    }
+
     match /users/{userId} {
       function hasValidPreferences(profile) {
         return isText(profile.alias, 3, 20)
@@ -85,7 +146,8 @@ service cloud.firestore {
         && changesOnly([
           'alias', 'aliasSearchKey', 'country', 'showOnLeaderboard', 'mutedNotificationTypes'
         ])
-        && hasValidPreferences(request.resource.data);
+        && hasValidPreferences(request.resource.data)
+        && isCountedWrite('users', userId);
     }
 
     // Rules check patterns only. `requestPayout` verifies the checksums.
@@ -129,26 +191,15 @@ service cloud.firestore {
 
       allow read: if isVerifiedOwner(resource.data.userId);
       allow create: if isWritingOwner(request.resource.data.userId)
-        && isValidMethod(request.resource.data);
+        && isValidMethod(request.resource.data)
+        && isCountedWrite('payoutMethods', methodId);
       // A fixed `createdAt` stops a new method from replacing one that another device added.
       allow update: if isWritingOwner(resource.data.userId)
         && isValidMethod(request.resource.data)
-        && request.resource.data.createdAt == resource.data.createdAt;
-      allow delete: if isWritingOwner(resource.data.userId);
-    }
-
-    // The batch that creates a ticket also writes this document, which limits the rate.
-    match /ticketRateLimits/{userId} {
-      function isValidSubmission(submission) {
-        return hasExactFields(submission, ['ticketId', 'submittedAt'])
-          && isText(submission.ticketId, 1, 64)
-          && submission.submittedAt == request.time;
-      }
-
-      allow create: if isWritingOwner(userId) && isValidSubmission(request.resource.data);
-      allow update: if isWritingOwner(userId)
-        && isValidSubmission(request.resource.data)
-        && request.time >= resource.data.submittedAt + duration.value(60, 's');
+        && request.resource.data.createdAt == resource.data.createdAt
+        && isCountedWrite('payoutMethods', methodId);
+      allow delete: if isWritingOwner(resource.data.userId)
+        && isCountedWrite('payoutMethods', methodId);
     }
 
     match /tickets/{ticketId} {
@@ -171,15 +222,10 @@ service cloud.firestore {
           && ticket.updatedAt == ticket.createdAt;
       }
 
-      function isWithinRateLimit() {
-        let limitPath = /databases/$(database)/documents/ticketRateLimits/$(request.auth.uid);
-        return getAfter(limitPath).data.ticketId == ticketId;
-      }
-
       allow read: if isVerifiedOwner(resource.data.userId) || isOperator();
       allow create: if isWritingOwner(request.resource.data.userId)
         && isNewTicket(request.resource.data)
-        && isWithinRateLimit();
+        && isCountedWrite('tickets', ticketId);
     }
 
     match /ticketAttachments/{ticketId} {
@@ -202,7 +248,8 @@ service cloud.firestore {
       allow read: if isVerifiedOwner(resource.data.userId);
       allow update: if isWritingOwner(resource.data.userId)
         && changesOnly(['readAt'])
-        && isCurrentTime(request.resource.data.readAt);
+        && isCurrentTime(request.resource.data.readAt)
+        && isCountedWrite('notifications', notificationId);
     }
 
     match /orders/{orderId} {

@@ -9,6 +9,7 @@ import type { TestUser } from '../../dev/fixtures/users';
 import { createTicket } from '../../src/services/support/createTicket';
 import { createStackContext } from '../support/stackContext';
 import { SCREENSHOT_BASE64, storeTicket } from '../support/ticketFixtures';
+import { storeWriteCounter } from '../support/writeCounterFixtures';
 
 const stack = createStackContext();
 
@@ -66,13 +67,23 @@ test('airplane mode blocks a ticket with a message', async () => {
   expect(screen.getByRole('button', { name: 'Send ticket' })).toBeDisabled();
 });
 
-test('a second ticket within a minute is refused with the reason', async () => {
+test('a second ticket within a minute is refused with the reason and keeps its text', async () => {
   const { trader } = await fillTicketForm();
-  await stack.firestore.doc(`ticketRateLimits/${trader.id}`).set({ submittedAt: new Date() });
+  await storeWriteCounter(stack, trader.id, 'tickets', { commitCount: 1 });
 
   await pressButton('Send ticket');
 
   expect(await screen.findByText(/^You can open one ticket a minute/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('MT5 rejects my password.');
+});
+
+test('a second ticket is sent after a minute', async () => {
+  const { trader } = await fillTicketForm();
+  await storeWriteCounter(stack, trader.id, 'tickets', { commitCount: 1, windowAgeMs: 61_000 });
+
+  await sendTicket();
+
+  expect(await listOwnedDocuments('tickets', trader)).toHaveLength(1);
 });
 
 test('retrying a ticket that was already stored succeeds without a duplicate', async () => {

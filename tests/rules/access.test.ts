@@ -38,7 +38,6 @@ const OWNER_WRITTEN_PATHS: [path: string, readers: Role[]][] = [
   ['users/owner', OWNER_AND_OPERATOR],
   ['tickets/t', OWNER_AND_OPERATOR],
   ['ticketAttachments/t', OWNER_AND_OPERATOR],
-  ['ticketRateLimits/owner', []],
   ['payoutMethods/owner_0', ['owner']],
   ['notifications/n', ['owner']],
 ];

@@ -3,7 +3,8 @@ import { beforeEach, describe, test } from 'vitest';
 
 import { createRulesContext } from './rulesContext';
 
-const { seedDocuments, getFirestore, requestOwnerDeletion } = createRulesContext();
+const { seedDocuments, getFirestore, getCountedDocument, requestOwnerDeletion } =
+  createRulesContext();
 
 const PATH = 'payoutMethods/owner_0';
 const COMMON_FIELDS = { id: 'owner_0', userId: 'owner', createdAt: 1, label: 'Main' };
@@ -30,7 +31,7 @@ describe('creating a method', () => {
     ['an account number with SWIFT', swiftMethod],
     ['a wallet', cryptoMethod],
   ])('the owner saves %s', async (_description, method) => {
-    await assertSucceeds(getFirestore('owner').doc(PATH).set(method));
+    await assertSucceeds(getCountedDocument('owner', PATH).set(method));
   });
 
   test.each([
@@ -41,32 +42,32 @@ describe('creating a method', () => {
     ['an unknown field', { ...ibanMethod, isVerified: true }],
     ['another userId', { ...ibanMethod, userId: 'otherTrader' }],
   ])('%s is denied', async (_description, method) => {
-    await assertFails(getFirestore('owner').doc(PATH).set(method));
+    await assertFails(getCountedDocument('owner', PATH).set(method));
+  });
+
+  test('a write without the counter is denied', async () => {
+    await assertFails(getFirestore('owner').doc(PATH).set(ibanMethod));
   });
 
   test('an eleventh id is denied', async () => {
     await assertFails(
-      getFirestore('owner')
-        .doc('payoutMethods/owner_10')
-        .set({ ...ibanMethod, id: 'owner_10' }),
+      getCountedDocument('owner', 'payoutMethods/owner_10').set({ ...ibanMethod, id: 'owner_10' }),
     );
   });
 
   test('another trader cannot occupy the owner’s id', async () => {
     await assertFails(
-      getFirestore('otherTrader')
-        .doc(PATH)
-        .set({ ...ibanMethod, userId: 'otherTrader' }),
+      getCountedDocument('otherTrader', PATH).set({ ...ibanMethod, userId: 'otherTrader' }),
     );
   });
 
   test('an unverified owner is denied', async () => {
-    await assertFails(getFirestore('owner', false).doc(PATH).set(ibanMethod));
+    await assertFails(getCountedDocument('owner', PATH, false).set(ibanMethod));
   });
 
   test('the owner is denied after a deletion request', async () => {
     await requestOwnerDeletion();
-    await assertFails(getFirestore('owner').doc(PATH).set(ibanMethod));
+    await assertFails(getCountedDocument('owner', PATH).set(ibanMethod));
   });
 });
 
@@ -74,26 +75,30 @@ describe('a saved method', () => {
   beforeEach(() => seedDocuments({ [PATH]: ibanMethod }));
 
   test('the owner edits it', async () => {
-    await assertSucceeds(getFirestore('owner').doc(PATH).set(cryptoMethod));
+    await assertSucceeds(getCountedDocument('owner', PATH).set(cryptoMethod));
   });
 
   test('a method with another createdAt cannot replace it', async () => {
-    await assertFails(
-      getFirestore('owner')
-        .doc(PATH)
-        .set({ ...cryptoMethod, createdAt: 2 }),
-    );
+    await assertFails(getCountedDocument('owner', PATH).set({ ...cryptoMethod, createdAt: 2 }));
   });
 
   test('the owner deletes it', async () => {
-    await assertSucceeds(getFirestore('owner').doc(PATH).delete());
+    await assertSucceeds(getCountedDocument('owner', PATH).delete());
+  });
+
+  test('an edit without the counter is denied', async () => {
+    await assertFails(getFirestore('owner').doc(PATH).set(cryptoMethod));
+  });
+
+  test('a deletion without the counter is denied', async () => {
+    await assertFails(getFirestore('owner').doc(PATH).delete());
   });
 
   test.each(['otherTrader', 'operator'] as const)('%s cannot edit it', async (role) => {
-    await assertFails(getFirestore(role).doc(PATH).set(cryptoMethod));
+    await assertFails(getCountedDocument(role, PATH).set(cryptoMethod));
   });
 
   test.each(['otherTrader', 'operator'] as const)('%s cannot delete it', async (role) => {
-    await assertFails(getFirestore(role).doc(PATH).delete());
+    await assertFails(getCountedDocument(role, PATH).delete());
   });
 });

@@ -5,6 +5,7 @@ import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/
 import { setLogLevel } from 'firebase/firestore';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 
+import { createCountedDocument } from './countedWrites';
 import { LOOPBACK_HOST, PORTS } from '../../dev/addresses';
 
 /** Each signed-in role is also its user id. */
@@ -51,6 +52,10 @@ export function createRulesContext() {
     ).firestore();
   }
 
+  function getCountedDocument(role: Role, path: string, isVerified = true) {
+    return createCountedDocument(getFirestore(role, isVerified), role, path);
+  }
+
   function requestOwnerDeletion() {
     return seedDocuments({
       'users/owner': createProfile('owner', { deletionRequestedAt: Date.now() }),
@@ -80,5 +85,5 @@ export function createRulesContext() {
   });
   afterAll(() => environment.cleanup());
 
-  return { seedDocuments, getFirestore, requestOwnerDeletion };
+  return { seedDocuments, getFirestore, getCountedDocument, requestOwnerDeletion };
 }

@@ -1,8 +1,9 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { serverTimestamp } from 'firebase/firestore';
 import { describe, test } from 'vitest';
 
+import { createCountedBatch, NEW_WINDOW } from './countedWrites';
 import { createRulesContext } from './rulesContext';
+import { createWriteCounter } from '../support/writeCounterFixtures';
 
 const { seedDocuments, getFirestore, requestOwnerDeletion } = createRulesContext();
 
@@ -33,12 +34,11 @@ function submitTicket(
   otherDocuments: Record<string, object> = {},
   firestore = getFirestore('owner'),
 ) {
-  const batch = firestore.batch();
-  batch.set(firestore.doc(`tickets/${ticket.id}`), ticket);
-  batch.set(firestore.doc('ticketRateLimits/owner'), {
-    ticketId: ticket.id,
-    submittedAt: serverTimestamp(),
+  const batch = createCountedBatch(firestore, 'owner', 'tickets', {
+    ...NEW_WINDOW,
+    documentIds: [ticket.id],
   });
+  batch.set(firestore.doc(`tickets/${ticket.id}`), ticket);
   Object.entries(otherDocuments).forEach(([path, data]) => batch.set(firestore.doc(path), data));
   return batch.commit();
 }
@@ -88,7 +88,10 @@ describe('rate limit', () => {
 
   test('a second ticket after a minute is allowed', async () => {
     await seedDocuments({
-      'ticketRateLimits/owner': { ticketId: 'earlier', submittedAt: new Date(Date.now() - 61_000) },
+      'users/owner/writeCounters/tickets': createWriteCounter({
+        commitCount: 1,
+        windowAgeMs: 61_000,
+      }),
     });
     await assertSucceeds(submitTicket());
   });
@@ -101,7 +104,7 @@ describe('rate limit', () => {
     );
   });
 
-  test('a ticket without the rate limit document is denied', async () => {
+  test('a ticket without the counter is denied', async () => {
     await assertFails(getFirestore('owner').doc(`tickets/${TICKET_ID}`).set(createTicket()));
   });
 });

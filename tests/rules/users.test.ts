@@ -3,7 +3,7 @@ import { describe, test } from 'vitest';
 
 import { createProfile, createRulesContext } from './rulesContext';
 
-const { getFirestore, requestOwnerDeletion } = createRulesContext();
+const { getFirestore, getCountedDocument, requestOwnerDeletion } = createRulesContext();
 
 describe('creating a profile', () => {
   test('an unverified user creates their own', async () => {
@@ -40,7 +40,7 @@ describe('updating a profile', () => {
     { showOnLeaderboard: true },
     { mutedNotificationTypes: ['rule_warning'] },
   ])('the owner sets %j', async (changes) => {
-    await assertSucceeds(getFirestore('owner').doc('users/owner').update(changes));
+    await assertSucceeds(getCountedDocument('owner', 'users/owner').update(changes));
   });
 
   test.each([
@@ -49,30 +49,36 @@ describe('updating a profile', () => {
     { deletionRequestedAt: 1 },
     { mutedNotificationTypes: ['other'] },
   ])('the owner cannot set %j', async (changes) => {
-    await assertFails(getFirestore('owner').doc('users/owner').update(changes));
+    await assertFails(getCountedDocument('owner', 'users/owner').update(changes));
   });
 
   test.each(['otherTrader', 'operator'] as const)('%s cannot update it', async (role) => {
-    await assertFails(getFirestore(role).doc('users/owner').update({ country: 'KE' }));
+    await assertFails(getCountedDocument(role, 'users/owner').update({ country: 'KE' }));
+  });
+
+  test('an update without the counter is denied', async () => {
+    await assertFails(getFirestore('owner').doc('users/owner').update({ country: 'KE' }));
   });
 
   test('an unverified owner cannot update it', async () => {
-    await assertFails(getFirestore('owner', false).doc('users/owner').update({ country: 'KE' }));
+    await assertFails(getCountedDocument('owner', 'users/owner', false).update({ country: 'KE' }));
   });
 
   test('the owner cannot clear deletionRequestedAt', async () => {
     await requestOwnerDeletion();
     await assertFails(
-      getFirestore('owner').doc('users/owner').update({ deletionRequestedAt: null }),
+      getCountedDocument('owner', 'users/owner').update({ deletionRequestedAt: null }),
     );
   });
 
   test('the owner cannot update it after a deletion request', async () => {
     await requestOwnerDeletion();
-    await assertFails(getFirestore('owner').doc('users/owner').update({ showOnLeaderboard: true }));
+    await assertFails(
+      getCountedDocument('owner', 'users/owner').update({ showOnLeaderboard: true }),
+    );
   });
 });
 
 test('the owner cannot delete the profile', async () => {
-  await assertFails(getFirestore('owner').doc('users/owner').delete());
+  await assertFails(getCountedDocument('owner', 'users/owner').delete());
 });

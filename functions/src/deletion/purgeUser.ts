@@ -18,7 +18,7 @@ const OWNED_COLLECTIONS = [
   'notifications',
   'outbox',
 ];
-const COLLECTIONS_KEYED_BY_USER = ['operators', 'ticketRateLimits', 'users'];
+const COLLECTIONS_KEYED_BY_USER = ['operators', 'users'];
 const DELETED_OPERATOR = { operatorId: 'deleted', operatorEmail: 'Deleted operator' };
 
 async function deleteAccounts(firestore: Firestore, userId: string): Promise<void> {
@@ -61,6 +61,7 @@ export async function purgeUser(services: Services, userId: string): Promise<voi
   for (const name of OWNED_COLLECTIONS) {
     await deleteMatchingDocuments(firestore.collection(name).where('userId', '==', userId));
   }
+  await deleteMatchingDocuments(firestore.collection(`users/${userId}/writeCounters`));
   await anonymizeRecords(firestore, userId);
 
   if (await hasAuthUser(auth, userId)) await auth.deleteUser(userId);

@@ -34,7 +34,7 @@ export function useOpenNotification(): Action<unknown> {
     const payload = parsePushPayload(data);
     if (payload?.notificationId !== undefined) {
       // After a failure the notification merely stays unread.
-      markNotificationsRead(firestore, [payload.notificationId]).catch(() => undefined);
+      markNotificationsRead(firestore, userId, [payload.notificationId]).catch(() => undefined);
     }
     // If the check fails, as it does offline, the target's screen shows its cached data or its error.
     if (payload !== null && (await isOwnTarget(firestore, userId, payload).catch(() => true))) {

@@ -47,5 +47,8 @@ export function useSavePayoutMethod(
 
 export function useDeletePayoutMethod(onSuccess: () => void): Action<string> {
   const { firestore } = useServices();
-  return useAction((methodId: string) => deletePayoutMethod(firestore, methodId), { onSuccess });
+  const userId = useUserId();
+  return useAction((methodId: string) => deletePayoutMethod(firestore, userId, methodId), {
+    onSuccess,
+  });
 }

@@ -3,15 +3,16 @@ import {
   type PushPayload,
   type UserNotification,
 } from '@phasecrest/domain';
-import { doc, limit, orderBy, query, where, writeBatch, type Firestore } from 'firebase/firestore';
+import { doc, limit, orderBy, query, where, type Firestore } from 'firebase/firestore';
 
 import { getCurrentTime } from '../../stores/clockStore';
 import { addTimestamps, type Timestamped } from '../cache/timestamped';
 import { getCollection } from '../firebase/collections';
+import { commitLimitedWrite } from '../firebase/commitLimitedWrite';
 import { fetchDocuments, findDocument } from '../firebase/queries';
 import { subscribeToQuery, type Observer, type Unsubscribe } from '../firebase/subscriptions';
-import { sendRequest } from '../requests/sendRequest';
 
+/** The most notifications that `firestore.rules` allows in one commit. */
 const MARK_READ_BATCH_SIZE = 100;
 
 export function subscribeToNotifications(
@@ -30,13 +31,19 @@ export function subscribeToNotifications(
 
 export function markNotificationsRead(
   firestore: Firestore,
+  userId: string,
   notificationIds: string[],
 ): Promise<void> {
-  const batch = writeBatch(firestore);
-  for (const id of notificationIds) {
-    batch.update(doc(getCollection(firestore, 'notifications'), id), { readAt: getCurrentTime() });
-  }
-  return sendRequest(() => batch.commit());
+  const notifications = getCollection(firestore, 'notifications');
+  return commitLimitedWrite(firestore, {
+    userId,
+    collectionName: 'notifications',
+    documentIds: notificationIds,
+    addWrites(batch) {
+      const readAt = getCurrentTime();
+      for (const id of notificationIds) batch.update(doc(notifications, id), { readAt });
+    },
+  });
 }
 
 /** Includes the notifications that the list has not loaded. */
@@ -53,7 +60,8 @@ export async function markAllNotificationsRead(
   let notificationIds: string[];
   do {
     notificationIds = (await fetchDocuments(unreadNotifications)).map(({ id }) => id);
-    await markNotificationsRead(firestore, notificationIds);
+    if (notificationIds.length === 0) return;
+    await markNotificationsRead(firestore, userId, notificationIds);
   } while (notificationIds.length === MARK_READ_BATCH_SIZE);
 }
 

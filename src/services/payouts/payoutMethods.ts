@@ -1,18 +1,9 @@
 import { MAX_PAYOUT_METHODS, type PayoutMethod } from '@phasecrest/domain';
-import {
-  deleteDoc,
-  doc,
-  limit,
-  orderBy,
-  query,
-  setDoc,
-  where,
-  type Firestore,
-} from 'firebase/firestore';
+import { doc, limit, orderBy, query, where, type Firestore } from 'firebase/firestore';
 
 import { getCollection } from '../firebase/collections';
+import { commitLimitedWrite } from '../firebase/commitLimitedWrite';
 import { subscribeToQuery, type Observer, type Unsubscribe } from '../firebase/subscriptions';
-import { sendRequest } from '../requests/sendRequest';
 
 /** Emits the user's methods, newest first. */
 export function subscribeToPayoutMethods(
@@ -30,11 +21,25 @@ export function subscribeToPayoutMethods(
 }
 
 export function savePayoutMethod(firestore: Firestore, method: PayoutMethod): Promise<void> {
-  return sendRequest(() =>
-    setDoc(doc(getCollection(firestore, 'payoutMethods'), method.id), method),
-  );
+  const reference = doc(getCollection(firestore, 'payoutMethods'), method.id);
+  return commitLimitedWrite(firestore, {
+    userId: method.userId,
+    collectionName: 'payoutMethods',
+    documentIds: [method.id],
+    addWrites: (batch) => batch.set(reference, method),
+  });
 }
 
-export function deletePayoutMethod(firestore: Firestore, methodId: string): Promise<void> {
-  return sendRequest(() => deleteDoc(doc(getCollection(firestore, 'payoutMethods'), methodId)));
+export function deletePayoutMethod(
+  firestore: Firestore,
+  userId: string,
+  methodId: string,
+): Promise<void> {
+  const reference = doc(getCollection(firestore, 'payoutMethods'), methodId);
+  return commitLimitedWrite(firestore, {
+    userId,
+    collectionName: 'payoutMethods',
+    documentIds: [methodId],
+    addWrites: (batch) => batch.delete(reference),
+  });
 }

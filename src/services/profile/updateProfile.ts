@@ -1,21 +1,20 @@
 import { getAliasSearchKey, type NotificationType, type UserProfile } from '@phasecrest/domain';
-import {
-  arrayRemove,
-  arrayUnion,
-  updateDoc,
-  type Firestore,
-  type UpdateData,
-} from 'firebase/firestore';
+import { arrayRemove, arrayUnion, type Firestore, type UpdateData } from 'firebase/firestore';
 
 import { getProfileReference } from './profile';
-import { sendRequest } from '../requests/sendRequest';
+import { commitLimitedWrite } from '../firebase/commitLimitedWrite';
 
 export function updateProfile(
   firestore: Firestore,
   userId: string,
   changes: UpdateData<UserProfile>,
 ): Promise<void> {
-  return sendRequest(() => updateDoc(getProfileReference(firestore, userId), changes));
+  return commitLimitedWrite(firestore, {
+    userId,
+    collectionName: 'users',
+    documentIds: [userId],
+    addWrites: (batch) => batch.update(getProfileReference(firestore, userId), changes),
+  });
 }
 
 export function saveIdentity(

@@ -1,11 +1,11 @@
 import type { Ticket, TicketFormValues } from '@phasecrest/domain';
-import { doc, serverTimestamp, writeBatch, type Firestore } from 'firebase/firestore';
+import { doc, type Firestore, type WriteBatch } from 'firebase/firestore';
 
 import { getCurrentTime } from '../../stores/clockStore';
 import { getCollection } from '../firebase/collections';
+import { commitLimitedWrite } from '../firebase/commitLimitedWrite';
 import { findDocument } from '../firebase/queries';
-import { RequestError, toRequestError } from '../requests/RequestError';
-import { sendRequest } from '../requests/sendRequest';
+import { toRequestError } from '../requests/RequestError';
 
 export interface TicketDraft extends TicketFormValues {
   jpegBase64: string | null;
@@ -13,13 +13,13 @@ export interface TicketDraft extends TicketFormValues {
 
 type TicketSubmission = TicketDraft & Pick<Ticket, 'id' | 'userId'>;
 
-function writeTicket(
+function addTicketWrites(
   firestore: Firestore,
+  batch: WriteBatch,
   { jpegBase64, ...fields }: TicketSubmission,
-): Promise<void> {
+): void {
   const { id, userId } = fields;
   const now = getCurrentTime();
-  const batch = writeBatch(firestore);
   batch.set(doc(getCollection(firestore, 'tickets'), id), {
     ...fields,
     hasAttachment: jpegBase64 !== null,
@@ -29,14 +29,9 @@ function writeTicket(
     createdAt: now,
     updatedAt: now,
   });
-  batch.set(doc(firestore, 'ticketRateLimits', userId), {
-    ticketId: id,
-    submittedAt: serverTimestamp(),
-  });
   if (jpegBase64 !== null) {
     batch.set(doc(getCollection(firestore, 'ticketAttachments'), id), { userId, jpegBase64 });
   }
-  return batch.commit();
 }
 
 /** Succeeds if an earlier attempt with the same id, which timed out, has created the ticket. */
@@ -45,15 +40,17 @@ export async function createTicket(
   submission: TicketSubmission,
 ): Promise<void> {
   try {
-    await sendRequest(() => writeTicket(firestore, submission));
+    await commitLimitedWrite(firestore, {
+      userId: submission.userId,
+      collectionName: 'tickets',
+      documentIds: [submission.id],
+      addWrites: (batch) => addTicketWrites(firestore, batch, submission),
+    });
   } catch (error) {
-    if (toRequestError(error).code !== 'permission_denied') throw error;
-    // The rules deny both a repeated write and a second ticket within a minute, and give no reason.
+    // A repeated write is past the rate limit within a minute, and a denied update after that.
+    const { code } = toRequestError(error);
+    if (code !== 'rate_limited' && code !== 'permission_denied') throw error;
     const ticket = await findDocument(doc(getCollection(firestore, 'tickets'), submission.id));
-    if (ticket === null) {
-      throw new RequestError('rate_limited', `The rules denied ticket ${submission.id}`, {
-        cause: error,
-      });
-    }
+    if (ticket === null) throw error;
   }
 }

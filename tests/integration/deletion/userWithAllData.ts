@@ -6,6 +6,7 @@ import { createPayableAccount, requestPayout } from '../../support/payoutFixture
 import { registerDevice } from '../../support/pushFixtures';
 import type { TestContext } from '../../support/testContext';
 import { SCREENSHOT_BASE64, storeTicket } from '../../support/ticketFixtures';
+import { storeWriteCounter } from '../../support/writeCounterFixtures';
 
 const FREE_TEXT = 'Passport number X1234567';
 
@@ -42,7 +43,7 @@ export async function createUserWithAllData(testContext: TestContext) {
   await firestore
     .doc(`ticketAttachments/${ticketId}`)
     .set({ userId: trader.id, jpegBase64: SCREENSHOT_BASE64 });
-  await firestore.doc(`ticketRateLimits/${trader.id}`).set({ ticketId, submittedAt: new Date() });
+  await storeWriteCounter(testContext, trader.id, 'tickets', { commitCount: 1 });
   await callAs(operator, 'answerTicket', { ticketId, requestId: 'reply-1', text: FREE_TEXT });
 
   const { token } = await registerDevice(testContext, trader);

@@ -1,0 +1,87 @@
+import {
+  doc,
+  increment,
+  serverTimestamp,
+  writeBatch,
+  type DocumentData,
+  type DocumentReference,
+  type Firestore,
+  type WriteBatch,
+} from 'firebase/firestore';
+
+import { findDocument } from './queries';
+import { RequestError, toRequestError } from '../requests/RequestError';
+import { sendRequest } from '../requests/sendRequest';
+
+interface LimitedWrite {
+  userId: string;
+  collectionName: 'users' | 'payoutMethods' | 'notifications' | 'tickets';
+  /** The documents of `collectionName` that `addWrites` changes. */
+  documentIds: string[];
+  /** Runs once per attempt. */
+  addWrites: (batch: WriteBatch) => void;
+}
+
+function isDenied(error: unknown): boolean {
+  return toRequestError(error).code === 'permission_denied';
+}
+
+function getCounterReference(firestore: Firestore, write: LimitedWrite): DocumentReference {
+  return doc(firestore, 'users', write.userId, 'writeCounters', write.collectionName);
+}
+
+function commitWithCounter(
+  firestore: Firestore,
+  write: LimitedWrite,
+  windowFields: DocumentData,
+): Promise<void> {
+  const batch = writeBatch(firestore);
+  write.addWrites(batch);
+  batch.set(
+    getCounterReference(firestore, write),
+    { ...windowFields, committedAt: serverTimestamp(), documentIds: write.documentIds },
+    { merge: true },
+  );
+  return batch.commit();
+}
+
+async function commitInCurrentOrNewWindow(
+  firestore: Firestore,
+  write: LimitedWrite,
+): Promise<void> {
+  const newWindow = { commitCount: 1, windowStartedAt: serverTimestamp() };
+  // A window holds one ticket, so an attempt in the current one would upload its screenshot twice.
+  if (write.collectionName === 'tickets') return commitWithCounter(firestore, write, newWindow);
+  try {
+    await commitWithCounter(firestore, write, { commitCount: increment(1) });
+  } catch (error) {
+    if (!isDenied(error)) throw error;
+    await commitWithCounter(firestore, write, newWindow);
+  }
+}
+
+/** The rules let the owner read a counter only while its limit is reached. */
+async function isLimitReached(firestore: Firestore, write: LimitedWrite): Promise<boolean> {
+  return (await findDocument(getCounterReference(firestore, write))) !== null;
+}
+
+/**
+ * Commits `write` with the counter that `firestore.rules` requires, and rejects with `rate_limited`
+ * past the limit. It reads nothing first, so listeners show the change at once, and it uses only
+ * the server's clock.
+ */
+export function commitLimitedWrite(firestore: Firestore, write: LimitedWrite): Promise<void> {
+  return sendRequest(async () => {
+    try {
+      await commitInCurrentOrNewWindow(firestore, write);
+    } catch (error) {
+      if (!isDenied(error)) throw error;
+      if (await isLimitReached(firestore, write)) {
+        const message = `The write counter of ${write.collectionName} is at its limit`;
+        throw new RequestError('rate_limited', message, { cause: error });
+      }
+      // A concurrent write may have started the new window first. An invalid write is denied again.
+      await commitInCurrentOrNewWindow(firestore, write);
+    }
+  });
+}
