@@ -16,22 +16,21 @@ function getPhaseScope({ userId, id, phase }: TradingAccount): PhaseScope {
 }
 
 function writeHistory(firestore: Firestore, batch: WriteBatch, update: AccountUpdate): void {
-  const scope = getPhaseScope(update.account);
-  const { accountId, phase } = scope;
+  const { userId, accountId, phase } = getPhaseScope(update.account);
   for (const trade of update.closedTrades) {
     const trades = getAccountCollection(firestore, accountId, 'trades');
-    batch.create(trades.doc(getEntryDocumentId(phase, trade.ticket)), { ...scope, ...trade });
+    const id = getEntryDocumentId(phase, trade.ticket);
+    batch.create(trades.doc(id), { userId, accountId, phase, ...trade });
   }
   for (const operation of update.balanceOperations) {
     const operations = getAccountCollection(firestore, accountId, 'balanceOperations');
-    batch.create(operations.doc(getEntryDocumentId(phase, operation.id)), {
-      ...scope,
-      ...operation,
-    });
+    const id = getEntryDocumentId(phase, operation.id);
+    batch.create(operations.doc(id), { userId, accountId, phase, ...operation });
   }
   for (const point of update.equityPoints) {
     const points = getAccountCollection(firestore, accountId, 'equityPoints');
-    batch.set(points.doc(`${phase}_${point.resolution}_${point.at}`), { ...scope, ...point });
+    const id = `${phase}_${point.resolution}_${point.at}`;
+    batch.set(points.doc(id), { userId, accountId, phase, ...point });
   }
 }
 

@@ -38,7 +38,7 @@ export function getOpenBucketPoint(
   resolution: EquityResolution,
 ): EquityPoint {
   const low = findLowestSample(buckets, resolution);
-  return { ...buckets.last, resolution, lowAt: low.at, lowEquityCents: low.equityCents };
+  return { resolution, lowAt: low.at, lowEquityCents: low.equityCents, ...buckets.last };
 }
 
 /** Adds `sample` to the open bucket of each resolution and returns the buckets that ended before it. */

@@ -114,9 +114,9 @@ export function calculateDayFigures(
       ? shiftDayStart(account, sumOperations(record.balanceOperations))
       : calculateNewDayStart(account, record, trades);
   return {
-    ...dayStart,
     serverDay,
     nextResetAt: getServerDayStart(serverDay, record.utcOffsetMinutes) + DAY_MS,
     utcOffsetMinutes: record.utcOffsetMinutes,
+    ...dayStart,
   };
 }

@@ -56,13 +56,18 @@ const feedTradeSchema = z
     commission: centsSchema.nullish(),
     swap: centsSchema.nullish(),
   })
-  .transform(({ closeTime, closePrice, profit, commission, swap, ...trade }) => ({
-    ...trade,
-    closeTime: closeTime ?? null,
-    closePrice: closePrice ?? null,
-    profitCents: profit,
-    commissionCents: commission ?? 0,
-    swapCents: swap ?? 0,
+  .transform((trade) => ({
+    ticket: trade.ticket,
+    symbol: trade.symbol,
+    side: trade.side,
+    lots: trade.lots,
+    openTime: trade.openTime,
+    openPrice: trade.openPrice,
+    closeTime: trade.closeTime ?? null,
+    closePrice: trade.closePrice ?? null,
+    profitCents: trade.profit,
+    commissionCents: trade.commission ?? 0,
+    swapCents: trade.swap ?? 0,
   }));
 
 const balanceOperationSchema = z

@@ -18,10 +18,10 @@ export function partitionTrades(record: FeedRecord, previousOpenTrades: OpenTrad
     const openDay =
       openDaysByTicket.get(trade.ticket) ?? getServerDay(trade.openTime, record.utcOffsetMinutes);
     if (closeTime === null) {
-      openTrades.push({ ...trade, openDay });
+      openTrades.push({ openDay, ...trade });
     } else {
       const closeDay = getServerDay(closeTime, record.utcOffsetMinutes);
-      closedTrades.push({ ...trade, openDay, closeTime, closeDay, closePrice });
+      closedTrades.push({ openDay, closeTime, closeDay, closePrice, ...trade });
     }
   }
   return { openTrades, closedTrades };

@@ -5,8 +5,9 @@ export type ServerDay = string;
 
 /** Reads the UTC offset of an ISO 8601 time that ends in `Z` or `±HH:MM`. */
 export function parseUtcOffsetMinutes(isoTime: string): number {
-  const wallClockTime = isoTime.replace(/[+-]\d\d:\d\d$/, 'Z');
-  return (Date.parse(wallClockTime) - Date.parse(isoTime)) / MINUTE_MS;
+  const [, sign, hours = 0, minutes = 0] = /([+-])(\d\d):(\d\d)$/.exec(isoTime) ?? [];
+  const magnitude = Number(hours) * 60 + Number(minutes);
+  return sign === '-' && magnitude > 0 ? -magnitude : magnitude;
 }
 
 export function getServerDay(time: EpochMs, utcOffsetMinutes: number): ServerDay {
