@@ -14,7 +14,7 @@ import {
   type Performance,
   type TradingAccount,
 } from '@phasecrest/domain';
-import { isEqual } from 'es-toolkit';
+import { deepEqual } from 'fast-equals';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { loadPhaseRecord } from './loadPhaseRecord';
@@ -44,17 +44,23 @@ export const POSITION_FIELDS: (keyof TradingAccount)[] = [
   'feedCursor',
 ];
 
+function getFieldNames(account: TradingAccount): (keyof TradingAccount)[] {
+  return Object.keys(account) as (keyof TradingAccount)[];
+}
+
+function isFieldChanged(
+  previous: TradingAccount,
+  next: TradingAccount,
+  field: keyof TradingAccount,
+): boolean {
+  return !deepEqual(previous[field], next[field]) && !POSITION_FIELDS.includes(field);
+}
+
 export function getChangedFields(
   previous: TradingAccount,
   next: TradingAccount,
 ): (keyof TradingAccount)[] {
-  const fields = Object.keys(next) as (keyof TradingAccount)[];
-  return fields.filter(
-    (field) =>
-      previous[field] !== next[field] &&
-      !POSITION_FIELDS.includes(field) &&
-      !isEqual(previous[field], next[field]),
-  );
+  return getFieldNames(next).filter((field) => isFieldChanged(previous, next, field));
 }
 
 export function hasChanges({ previous, account, balanceOperations }: AccountUpdate): boolean {
@@ -64,7 +70,7 @@ export function hasChanges({ previous, account, balanceOperations }: AccountUpda
   return (
     isFlaggedWithNewRecord ||
     balanceOperations.length > 0 ||
-    getChangedFields(previous.data, account).length > 0
+    getFieldNames(account).some((field) => isFieldChanged(previous.data, account, field))
   );
 }
 
