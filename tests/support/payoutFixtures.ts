@@ -46,3 +46,20 @@ export async function requestPayout(
 export async function getPayout(context: TestHelpers, payoutId: string): Promise<Payout> {
   return (await readPayout(context.services, payoutId)).data;
 }
+
+/** Replaces the payout's current assignment by default. */
+export async function takeOverPayout(
+  context: Context,
+  operator: TestUser,
+  payoutId: string,
+  overrides: Partial<CallableRequest<'takeOverPayout'>> = {},
+): Promise<null> {
+  const { assignmentEntryId } = await getPayout(context, payoutId);
+  return context.callAs(operator, 'takeOverPayout', {
+    payoutId,
+    expectedAssignmentEntryId: assignmentEntryId ?? 'unassigned',
+    reason: 'The assignee is on leave.',
+    isTransferChecked: true,
+    ...overrides,
+  });
+}

@@ -1,27 +1,55 @@
 import { SECOND_MS, type AuditEntry, type Payout, type PayoutStatus } from '@phasecrest/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
-import { useDocument } from './useDocument';
+import { useDocument, useReferencedDocument } from './useDocument';
 import { usePagedList, type PagedList } from './usePagedList';
-import { useServerQuery } from './useServerQuery';
-import { findPayoutApproval } from '../services/auditLog';
-import { fetchAccountPayouts, fetchEarlierPayouts, fetchPayouts } from '../services/payouts';
+import { useServices } from './useServices';
+import {
+  fetchAccountPayouts,
+  fetchEarlierPayouts,
+  fetchPayouts,
+  subscribeToPayoutChanges,
+} from '../services/payouts';
 
-/** An operator waits on this page for the debit, and must notice a colleague's decision. */
+/** A listener reports no lost connection, but a refetch fails on one. */
 const PAYOUT_REFETCH_INTERVAL_MS = 3 * SECOND_MS;
 
-/** Never served from the cache, which could show a paid payout as waiting for its transfer. */
+interface PayoutAssignment {
+  /** The audit entry that names the transfer's assignee. Null unless the payout is approved. */
+  entryQuery: UseQueryResult<AuditEntry | null>;
+  /** False until the entry has loaded. */
+  isAssignee: boolean;
+}
+
+/**
+ * Refetches on each change, so that a colleague's takeover or decision shows at once.
+ * Never served from the cache, which could show a paid payout as waiting for its transfer.
+ */
 export function usePayout(payoutId: string): UseQueryResult<Payout | null> {
-  return useDocument('payouts', payoutId, {
+  const services = useServices();
+  const payoutQuery = useDocument('payouts', payoutId, {
     refetchInterval: PAYOUT_REFETCH_INTERVAL_MS,
     gcTime: 0,
   });
+  const { refetch } = payoutQuery;
+  useEffect(
+    () => subscribeToPayoutChanges(services, payoutId, () => void refetch()),
+    [services, payoutId, refetch],
+  );
+  return payoutQuery;
 }
 
-export function usePayoutApproval(payoutId: string): UseQueryResult<AuditEntry | null> {
-  return useServerQuery(['payoutApproval', payoutId], (services) =>
-    findPayoutApproval(services, payoutId),
+export function usePayoutAssignment({ status, assignmentEntryId }: Payout): PayoutAssignment {
+  const { currentUser } = useServices().auth;
+  const entryQuery = useReferencedDocument(
+    'auditLog',
+    status === 'approved' ? assignmentEntryId : null,
   );
+  return {
+    entryQuery,
+    isAssignee: currentUser !== null && entryQuery.data?.operatorId === currentUser.uid,
+  };
 }
 
 export function usePayoutQueue(status: PayoutStatus): PagedList<Payout> {

@@ -10,7 +10,7 @@ export function PayoutPage(): ReactElement {
   const payoutQuery = usePayout(payoutId);
   return (
     <DetailView section="payouts" query={payoutQuery}>
-      {(payout) => <PayoutDetail payout={payout} />}
+      {(payout) => <PayoutDetail payout={payout} isOutdated={payoutQuery.isError} />}
     </DetailView>
   );
 }

@@ -3,7 +3,7 @@ import type { AuditEntry } from '@phasecrest/domain';
 import type { ConsoleServices } from './consoleServices';
 import { getCollection } from './firebase/collections';
 import { fetchPage, type Page, type PageCursor } from './firebase/pages';
-import { fetchDocuments, filterByFields } from './firebase/queries';
+import { filterByFields } from './firebase/queries';
 
 export type AuditFilters = Partial<Pick<AuditEntry, 'targetType' | 'operatorEmail' | 'userId'>>;
 
@@ -17,16 +17,4 @@ export function fetchAuditEntries(
     direction: 'desc',
     cursor,
   });
-}
-
-export async function findPayoutApproval(
-  services: ConsoleServices,
-  payoutId: string,
-): Promise<AuditEntry | null> {
-  const approvals = filterByFields(getCollection(services, 'auditLog'), {
-    action: 'approvePayout',
-    targetId: payoutId,
-  });
-  const [approval] = await fetchDocuments(approvals, 1);
-  return approval ?? null;
 }

@@ -1,5 +1,5 @@
 import type { Payout, PayoutStatus } from '@phasecrest/domain';
-import { query, where } from 'firebase/firestore';
+import { onSnapshot, query, where, type Unsubscribe } from 'firebase/firestore';
 
 import type { ConsoleServices } from './consoleServices';
 import { getCollection } from './firebase/collections';
@@ -41,4 +41,17 @@ export function fetchEarlierPayouts(
     userId === null ? { accountId } : { userId },
   );
   return fetchLatestItems(query(payouts, where('createdAt', '<', createdAt)), cursor);
+}
+
+/**
+ * Also calls `onChange` when the listener fails. It listens to a query, because the SDK answers
+ * `getDocFromServer` from a listener on the same document, even if its connection has stalled.
+ */
+export function subscribeToPayoutChanges(
+  services: ConsoleServices,
+  payoutId: string,
+  onChange: () => void,
+): Unsubscribe {
+  const payouts = filterByFields(getCollection(services, 'payouts'), { id: payoutId });
+  return onSnapshot(payouts, onChange, onChange);
 }

@@ -8,7 +8,7 @@ import { enqueueCommand } from '../outbox/enqueueCommand';
 import type { Services } from '../services';
 
 export type StatusChange =
-  | { status: 'approved' }
+  | { status: 'approved'; assignmentEntryId: string }
   | { status: 'paid'; transferReference: string }
   | { status: 'rejected'; reason: string; isDebitRefused?: boolean };
 

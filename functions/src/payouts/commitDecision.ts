@@ -1,6 +1,7 @@
 import { canChangePayoutStatus, findApprovalBlocker, type Payout } from '@phasecrest/domain';
 
-import { applyStatusChange, type StatusChange } from './applyStatusChange';
+import { applyStatusChange } from './applyStatusChange';
+import { isAssignee } from './assignment';
 import { readPayout, readPayoutAccount } from './payoutDocuments';
 import { appendAuditEntry } from '../audit/appendAuditEntry';
 import type { Caller } from '../callables/handler';
@@ -14,9 +15,12 @@ const AUDIT_ACTIONS = {
   rejected: 'rejectPayout',
 } as const;
 
-type Decision = StatusChange & { isTransferUnsent?: boolean };
+type Decision =
+  | { status: 'approved' }
+  | { status: 'paid'; transferReference: string }
+  | { status: 'rejected'; reason: string; isTransferUnsent?: boolean };
 
-function getDecisionNote(decision: StatusChange | Payout): string | null {
+function getDecisionNote(decision: Decision | Payout): string | null {
   if (decision.status === 'paid') return decision.transferReference;
   return decision.status === 'rejected' ? decision.reason : null;
 }
@@ -31,6 +35,13 @@ export function commitDecision(
   return commitWithRetry(services.firestore, async (batch) => {
     const payout = await readPayout(services, payoutId);
     const { status, userId, amountCents } = payout.data;
+    // Precedes the repetition check: a second approver who saw a success would also send the transfer.
+    if (status === 'approved' && !(await isAssignee(services, payout.data, operator))) {
+      throw new RefusalError(
+        'payout_assigned_to_other',
+        `Payout ${payoutId} is not assigned to operator ${operator.userId}`,
+      );
+    }
     const note = getDecisionNote(decision);
     if (status === decision.status && getDecisionNote(payout.data) === note) return null;
     if (!canChangePayoutStatus(payout.data, decision.status)) {
@@ -52,8 +63,7 @@ export function commitDecision(
     if (blocker !== null)
       throw new RefusalError(blocker, `Payout ${payoutId} cannot be approved: ${blocker}`);
 
-    applyStatusChange(services, batch, { payout, account }, decision);
-    appendAuditEntry(services, batch, operator, {
+    const auditEntryId = appendAuditEntry(services, batch, operator, {
       action: AUDIT_ACTIONS[decision.status],
       targetType: 'payout',
       targetId: payoutId,
@@ -66,6 +76,9 @@ export function commitDecision(
         accountStatus: account.data.status,
       },
     });
+    const change =
+      decision.status === 'approved' ? { ...decision, assignmentEntryId: auditEntryId } : decision;
+    applyStatusChange(services, batch, { payout, account }, change);
     return null;
   });
 }

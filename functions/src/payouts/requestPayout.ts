@@ -81,6 +81,7 @@ function createPayout(
     debitStatus: 'pending',
     debitSentAt: null,
     status: 'requested',
+    assignmentEntryId: null,
     reason: null,
     transferReference: null,
     createdAt: services.clock.now(),

@@ -68,6 +68,7 @@ test('the callables that decide for the firm require the operator role', () => {
   expect(OPERATOR_CALLABLES).toEqual(
     expect.arrayContaining([
       'approvePayout',
+      'takeOverPayout',
       'rejectPayout',
       'markPayoutPaid',
       'refundOrder',

@@ -1,15 +1,22 @@
 import type { TestUser } from '../../../dev/fixtures/users';
 import { test as integrationTest } from '../../support/integrationTest';
-import { createPayableAccount, type PayableAccount } from '../../support/payoutFixtures';
+import {
+  createPayableAccount,
+  takeOverPayout,
+  type PayableAccount,
+} from '../../support/payoutFixtures';
 import type { TestContext } from '../../support/testContext';
 
 export const REASON = 'The account holder does not match your profile.';
 export const TRANSFER_REFERENCE = 'SEPA-1001';
 
-function createOperatorClient({ callAs }: TestContext, user: TestUser) {
+export function createOperatorClient(testContext: TestContext, user: TestUser) {
+  const { callAs } = testContext;
   return {
     user,
     approvePayout: (payoutId: string) => callAs(user, 'approvePayout', { payoutId }),
+    takeOverPayout: (payoutId: string, overrides = {}) =>
+      takeOverPayout(testContext, user, payoutId, overrides),
     rejectPayout: (payoutId: string, reason = REASON) =>
       callAs(user, 'rejectPayout', { payoutId, reason, isTransferUnsent: true }),
     markPayoutPaid: (payoutId: string, transferReference = TRANSFER_REFERENCE) =>

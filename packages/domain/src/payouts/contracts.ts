@@ -40,7 +40,20 @@ export const payoutContracts = {
     access: 'operator',
     request: z.object({ payoutId: idSchema }),
     response: z.custom<null>(),
-    errorCodes: ['payout_status_changed', ...APPROVAL_BLOCKERS],
+    errorCodes: ['payout_status_changed', 'payout_assigned_to_other', ...APPROVAL_BLOCKERS],
+  },
+  takeOverPayout: {
+    access: 'operator',
+    request: z.object({
+      payoutId: idSchema,
+      /** The payout's `assignmentEntryId` when the caller checked the transfer. */
+      expectedAssignmentEntryId: idSchema,
+      reason: reasonSchema,
+      /** The caller has looked up whether the current assignee has sent the transfer. */
+      isTransferChecked: z.literal(true),
+    }),
+    response: z.custom<null>(),
+    errorCodes: ['payout_status_changed', 'payout_assignment_changed'],
   },
   rejectPayout: {
     access: 'operator',
@@ -51,12 +64,12 @@ export const payoutContracts = {
       isTransferUnsent: z.boolean().optional(),
     }),
     response: z.custom<null>(),
-    errorCodes: ['payout_status_changed', 'payout_transfer_unchecked'],
+    errorCodes: ['payout_status_changed', 'payout_assigned_to_other', 'payout_transfer_unchecked'],
   },
   markPayoutPaid: {
     access: 'operator',
     request: z.object({ payoutId: idSchema, transferReference: transferReferenceSchema }),
     response: z.custom<null>(),
-    errorCodes: ['payout_status_changed'],
+    errorCodes: ['payout_status_changed', 'payout_assigned_to_other'],
   },
 } as const satisfies ContractMap;

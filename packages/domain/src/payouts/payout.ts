@@ -46,6 +46,11 @@ export interface Payout {
   /** Set before the first gateway call. From then on, a `pending` debit may have been executed. */
   debitSentAt: EpochMs | null;
   status: PayoutStatus;
+  /**
+   * The audit entry of the approval or the latest takeover, whose operator is the transfer's assignee.
+   * The trader can read this document, so it holds no operator id. Null before the approval.
+   */
+  assignmentEntryId: string | null;
   reason: string | null;
   transferReference: string | null;
   createdAt: EpochMs;

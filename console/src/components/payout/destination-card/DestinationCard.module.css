@@ -18,6 +18,8 @@
     align-items: center;
     justify-content: space-between;
     gap: var(--space-md);
+    /* The copy button's height, so that the rows keep their size without it. */
+    min-height: 32px;
     font-size: var(--text-md);
   }
 }

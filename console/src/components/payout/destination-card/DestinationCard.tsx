@@ -2,7 +2,7 @@ import { formatPlainAmount, type Payout } from '@phasecrest/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApproverNotice } from './ApproverNotice';
+import { AssigneeNotice } from './AssigneeNotice';
 import styles from './DestinationCard.module.css';
 import { useDestinationRows } from './useDestinationRows';
 import { Badge } from '../../ui/badge/Badge';
@@ -10,16 +10,17 @@ import { Card } from '../../ui/card/Card';
 import { CopyButton } from '../../ui/copy-button/CopyButton';
 import { Text } from '../../ui/text/Text';
 
-export function DestinationCard({
-  payout: { id, status, destination, amountCents },
-}: {
+interface DestinationCardProps {
   payout: Payout;
-}): ReactElement {
+  canSendTransfer: boolean;
+}
+
+export function DestinationCard({ payout, canSendTransfer }: DestinationCardProps): ReactElement {
   const { t } = useTranslation('payouts');
+  const { status, destination, amountCents } = payout;
   // Without a symbol or grouping, the amount pastes into any bank's form.
   const amountRow = { label: t('destination.amount'), text: formatPlainAmount(amountCents) };
-  const rows = [...useDestinationRows(destination), amountRow];
-  const isOpen = status === 'requested' || status === 'approved';
+  const rows = [...useDestinationRows(payout, canSendTransfer), amountRow];
 
   return (
     <Card
@@ -27,7 +28,7 @@ export function DestinationCard({
       accessory={destination && <Badge tone="accent" label={t(`method.${destination.kind}`)} />}
     >
       {status === 'approved' ? (
-        <ApproverNotice payoutId={id} />
+        <AssigneeNotice payout={payout} />
       ) : (
         <Text variant="secondary">{t(`transfer.${status}`)}</Text>
       )}
@@ -40,7 +41,7 @@ export function DestinationCard({
               <dt>{label}</dt>
               <dd>
                 <Text variant="code">{text}</Text>
-                {isOpen && <CopyButton name={label} value={text} />}
+                {canSendTransfer && <CopyButton name={label} value={text} />}
               </dd>
             </div>
           ))}

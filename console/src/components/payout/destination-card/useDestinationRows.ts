@@ -1,4 +1,4 @@
-import type { PayoutDestination } from '@phasecrest/domain';
+import { maskDestination, type Payout } from '@phasecrest/domain';
 import { useTranslation } from 'react-i18next';
 
 interface DestinationRow {
@@ -6,10 +6,24 @@ interface DestinationRow {
   text: string;
 }
 
-/** Returns every value that a transfer needs, unmasked. A purged destination has none. */
-export function useDestinationRows(destination: PayoutDestination | null): DestinationRow[] {
+/**
+ * Returns every value that a transfer needs. While the transfer is due, an operator who cannot send
+ * it gets only enough to find it in a statement. A purged destination has no rows.
+ */
+export function useDestinationRows(
+  { status, destination }: Payout,
+  canSendTransfer: boolean,
+): DestinationRow[] {
   const { t } = useTranslation('payouts');
   if (destination === null) return [];
+  if (status === 'approved' && !canSendTransfer) {
+    const text = maskDestination(destination);
+    if (destination.kind === 'crypto') return [{ label: t('destination.walletAddress'), text }];
+    return [
+      { label: t('destination.accountHolder'), text: destination.accountHolder },
+      { label: t('destination.bankAccount'), text },
+    ];
+  }
   if (destination.kind === 'crypto') {
     return [
       { label: t('destination.network'), text: destination.network },

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MarkPaidDialog } from './MarkPaidDialog';
 import { RejectPayoutDialog } from './RejectPayoutDialog';
+import { TakeOverButton } from './TakeOverButton';
 import { useCallable } from '../../../hooks/useCallable';
 import { TraderName } from '../../trader/trader-name/TraderName';
 import { ConfirmationDialog } from '../../ui/dialog/ConfirmationDialog';
@@ -22,12 +23,17 @@ import { useDestinationRows } from '../destination-card/useDestinationRows';
 interface PayoutActionsProps {
   payout: Payout;
   account: TradingAccount;
+  canSendTransfer: boolean;
 }
 
-export function PayoutActions({ payout, account }: PayoutActionsProps): ReactElement {
+export function PayoutActions({
+  payout,
+  account,
+  canSendTransfer,
+}: PayoutActionsProps): ReactElement {
   const { t } = useTranslation(['payouts', 'common']);
   const approvePayout = useCallable('approvePayout');
-  const destinationRows = useDestinationRows(payout.destination);
+  const destinationRows = useDestinationRows(payout, canSendTransfer);
   const rows = [
     { label: t('common:columns.amount'), value: <MoneyText cents={payout.amountCents} /> },
     { label: t('common:columns.trader'), value: <TraderName userId={payout.userId} /> },
@@ -44,7 +50,7 @@ export function PayoutActions({ payout, account }: PayoutActionsProps): ReactEle
         variant="destructive"
         icon={X}
         label={t('reject.action')}
-        isAvailable={canChangePayoutStatus(payout, 'rejected')}
+        isAvailable={payout.status === 'requested' || canSendTransfer}
       >
         {(closeDialog) => (
           <RejectPayoutDialog payout={payout} account={account} rows={rows} onClose={closeDialog} />
@@ -71,10 +77,11 @@ export function PayoutActions({ payout, account }: PayoutActionsProps): ReactEle
       <DialogButton
         icon={BanknoteArrowUp}
         label={t('markPaid.action')}
-        isAvailable={canChangePayoutStatus(payout, 'paid')}
+        isAvailable={canSendTransfer}
       >
         {(closeDialog) => <MarkPaidDialog payoutId={payout.id} rows={rows} onClose={closeDialog} />}
       </DialogButton>
+      <TakeOverButton payout={payout} rows={rows} />
     </>
   );
 }

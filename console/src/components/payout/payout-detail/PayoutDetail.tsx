@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatMoney } from '../../../../../src/formatting/money';
-import { useEarlierPayouts } from '../../../hooks/payoutQueries';
+import { useEarlierPayouts, usePayoutAssignment } from '../../../hooks/payoutQueries';
 import { useDocument } from '../../../hooks/useDocument';
 import { StatisticsCard } from '../../account/statistics-card/StatisticsCard';
 import { PAGE_SKELETON_HEIGHT } from '../../shell/detail-view/DetailView';
@@ -19,10 +19,17 @@ import { PayoutHistoryCard } from '../payout-history-card/PayoutHistoryCard';
 import { PayoutRequestCard } from '../payout-request-card/PayoutRequestCard';
 import { PayoutWarnings } from '../payout-warnings/PayoutWarnings';
 
-export function PayoutDetail({ payout }: { payout: Payout }): ReactElement {
+interface PayoutDetailProps {
+  payout: Payout;
+  /** The latest refetch of `payout` failed, so it could be missing a takeover. */
+  isOutdated: boolean;
+}
+
+export function PayoutDetail({ payout, isOutdated }: PayoutDetailProps): ReactElement {
   const { t } = useTranslation('payouts');
   const accountQuery = useDocument('accounts', payout.accountId);
   const earlierPayouts = useEarlierPayouts(payout);
+  const canSendTransfer = usePayoutAssignment(payout).isAssignee && !isOutdated;
 
   return (
     <QueryView query={accountQuery} skeletonHeight={PAGE_SKELETON_HEIGHT}>
@@ -31,12 +38,16 @@ export function PayoutDetail({ payout }: { payout: Payout }): ReactElement {
           title={t('detailTitle', { amount: formatMoney(payout.amountCents) })}
           parentSection="payouts"
           badges={<StatusBadge status={payout.status} />}
-          actions={account && <PayoutActions payout={payout} account={account} />}
+          actions={
+            account && (
+              <PayoutActions payout={payout} account={account} canSendTransfer={canSendTransfer} />
+            )
+          }
         >
           {account && <PayoutWarnings payout={payout} account={account} />}
           <SplitView>
             <Stack>
-              <DestinationCard payout={payout} />
+              <DestinationCard payout={payout} canSendTransfer={canSendTransfer} />
               {account && <PayoutAccountCard account={account} />}
               {account && <StatisticsCard accountId={account.id} phase={account.phase} />}
               <PayoutHistoryCard

@@ -1,19 +1,21 @@
-import type { PayoutStatus } from '@phasecrest/domain';
+import type { Payout, PayoutStatus } from '@phasecrest/domain';
 import { Wallet } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePayoutQueue } from '../../../hooks/payoutQueries';
+import { usePayoutAssignment, usePayoutQueue } from '../../../hooks/payoutQueries';
 import { useReferencedDocument } from '../../../hooks/useDocument';
 import { getDetailPath } from '../../../navigation/paths';
 import { AccountName } from '../../account/account-name/AccountName';
 import { TraderName } from '../../trader/trader-name/TraderName';
+import { Badge } from '../../ui/badge/Badge';
 import { EmptyState } from '../../ui/empty-state/EmptyState';
 import { Row } from '../../ui/layout/Layout';
 import { MoneyText } from '../../ui/money-text/MoneyText';
 import { StatusBadge } from '../../ui/status-badge/StatusBadge';
 import { PagedTable } from '../../ui/table/PagedTable';
 import { RowLink } from '../../ui/table/RowLink';
+import { Text } from '../../ui/text/Text';
 import { Timestamp } from '../../ui/timestamp/Timestamp';
 import { DebitBadge } from '../debit-badge/DebitBadge';
 import { MethodName } from '../method-name/MethodName';
@@ -29,6 +31,13 @@ function AccountCell({ accountId }: { accountId: string }): ReactElement | null 
       {account.status !== 'active' && <StatusBadge status={account.status} />}
     </Row>
   );
+}
+
+function AssigneeCell({ payout }: { payout: Payout }): ReactElement {
+  const { t } = useTranslation('payouts');
+  const { entryQuery, isAssignee } = usePayoutAssignment(payout);
+  if (isAssignee) return <Badge tone="accent" label={t('assignee.self.name')} />;
+  return <Text variant="caption">{entryQuery.data?.operatorEmail}</Text>;
 }
 
 export function PayoutQueue({ status }: { status: PayoutStatus }): ReactElement {
@@ -65,10 +74,17 @@ export function PayoutQueue({ status }: { status: PayoutStatus }): ReactElement 
           header: t('destination.title'),
           renderCell: ({ destination }) => <MethodName destination={destination} />,
         },
-        {
-          header: t('request.debit'),
-          renderCell: ({ debitStatus }) => <DebitBadge status={debitStatus} />,
-        },
+        // An approved payout's debit is always confirmed.
+        status === 'approved'
+          ? {
+              header: t('assignee.column'),
+              width: '20%',
+              renderCell: (payout) => <AssigneeCell payout={payout} />,
+            }
+          : {
+              header: t('request.debit'),
+              renderCell: ({ debitStatus }) => <DebitBadge status={debitStatus} />,
+            },
         {
           header: t('request.createdAt'),
           renderCell: ({ createdAt }) => <Timestamp time={createdAt} showsAge />,

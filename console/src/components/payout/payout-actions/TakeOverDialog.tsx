@@ -1,0 +1,58 @@
+import { reasonSchema, type AuditEntry } from '@phasecrest/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useCallable } from '../../../hooks/useCallable';
+import { FormDialog, type DialogProps } from '../../ui/dialog/FormDialog';
+import { useDialogForm } from '../../ui/dialog/useDialogForm';
+import { CheckboxField } from '../../ui/form/CheckboxField';
+import { FormField } from '../../ui/form/FormField';
+
+const takeoverFormSchema = z.object({
+  reason: reasonSchema,
+  isTransferChecked: z.literal(true, 'confirmation_required'),
+});
+
+interface TakeOverDialogProps extends Pick<DialogProps, 'rows' | 'onClose'> {
+  payoutId: string;
+  assignmentEntry: AuditEntry;
+}
+
+export function TakeOverDialog({
+  payoutId,
+  assignmentEntry,
+  rows,
+  onClose,
+}: TakeOverDialogProps): ReactElement {
+  const { t } = useTranslation(['payouts', 'common']);
+  const takeOverPayout = useCallable('takeOverPayout');
+  const form = useDialogForm({
+    schema: takeoverFormSchema,
+    initialValues: { reason: '', isTransferChecked: false },
+    successMessage: t('takeOver.succeeded'),
+    onSubmit: (values) =>
+      takeOverPayout({ payoutId, expectedAssignmentEntryId: assignmentEntry.id, ...values }),
+    onClose,
+  });
+
+  return (
+    <FormDialog
+      form={form}
+      title={t('takeOver.title')}
+      message={t('takeOver.message', { email: assignmentEntry.operatorEmail })}
+      rows={rows}
+      confirmLabel={t('takeOver.confirm')}
+      onClose={onClose}
+    >
+      <FormField
+        form={form}
+        name="reason"
+        label={t('common:reason.label')}
+        hint={t('common:reason.hint.operators')}
+        rowCount={2}
+      />
+      <CheckboxField form={form} name="isTransferChecked" label={t('takeOver.transferChecked')} />
+    </FormDialog>
+  );
+}
