@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { breachAccount, breachAndClosePositions } from '../../tests/support/breachFixtures';
 import type { StackContext } from '../../tests/support/stackContext';
+import { getTicket } from '../../tests/support/ticketFixtures';
 import { BreachPanel } from '../pages/BreachPanel';
 import { listSeriousViolations } from '../support/accessibility';
 import { test as consoleTest } from '../support/fixtures';
@@ -67,6 +68,29 @@ test('a review ticket can be closed only after a decision', async ({
   await breachPanel.submitDecision('Uphold breach', REASON);
 
   await expect(ticketsPage.getButton('Close ticket')).toBeVisible();
+});
+
+test('an answered review stays in the open queue until it is decided', async ({
+  stack,
+  page,
+  ticketsPage,
+  breachPanel,
+}) => {
+  const ticketId = await createReviewTicket(stack);
+  const { subject, createdAt } = await getTicket(stack, ticketId);
+  await ticketsPage.openTicket(ticketId);
+  await ticketsPage.sendReply('We are checking the price.');
+  await expect(ticketsPage.thread).toContainText('We are checking the price.');
+
+  await ticketsPage.openQueue('/tickets', createdAt);
+  await expect(ticketsPage.getRows(subject)).toContainText('Breach to decide');
+
+  await ticketsPage.openRow(subject);
+  await breachPanel.submitDecision('Uphold breach', REASON);
+  await expect(breachPanel.dialog).toBeHidden();
+  await page.goBack();
+  await expect(ticketsPage.heading).toHaveText('Tickets');
+  await expect(ticketsPage.getRows(subject)).toBeHidden();
 });
 
 test('an account is reinstated from its page without a ticket', async ({

@@ -10,6 +10,7 @@ import type { ConsoleServices } from './consoleServices';
 import { getCollection } from './firebase/collections';
 import { fetchLatestItems, type Page, type PageCursor } from './firebase/pages';
 import { countDocuments, filterByFields } from './firebase/queries';
+import { createTicketQuery } from './tickets';
 
 interface AmountTotals {
   count: number;
@@ -46,7 +47,7 @@ export async function fetchQueueTotals(services: ConsoleServices): Promise<Queue
     await Promise.all([
       sumAmounts(filterByFields(payouts, { status: 'requested' })),
       sumAmounts(filterByFields(payouts, { status: 'approved' })),
-      countDocuments(filterByFields(getCollection(services, 'tickets'), { status: 'open' })),
+      countDocuments(createTicketQuery(services, 'open')),
       countDocuments(filterByFields(getCollection(services, 'outbox'), { status: 'failed' })),
     ]);
   return { requestedPayouts, approvedPayouts, openTicketCount, failedCommandCount };

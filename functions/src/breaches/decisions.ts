@@ -1,11 +1,10 @@
-import type { Breach, BreachDecision, Ticket } from '@phasecrest/domain';
+import type { Breach, BreachDecision } from '@phasecrest/domain';
 import type { WriteBatch } from 'firebase-admin/firestore';
 
-import { RefusalError } from '../callables/RefusalError';
-import { getAccountCollection, getCollection } from '../database/collections';
+import { getCollection } from '../database/collections';
 import { requireDocument, updateIfUnchanged, type VersionedDocument } from '../database/documents';
 import type { Services } from '../services';
-import { appendOperatorReply } from '../support/appendReply';
+import { appendReply, createReplyNotification } from '../support/appendReply';
 
 type NewDecision = Pick<BreachDecision, 'outcome' | 'reason'>;
 
@@ -20,20 +19,6 @@ export function isRepeatedDecision(
   { outcome, reason }: NewDecision,
 ): boolean {
   return decision?.outcome === outcome && decision.reason === reason;
-}
-
-/** A review ticket closed without a decision would leave the trader no way to obtain one. */
-export async function requireReviewDecided(
-  { firestore }: Services,
-  { breachReference }: Ticket,
-): Promise<void> {
-  if (breachReference === null) return;
-  const { accountId, breachId } = breachReference;
-  const reference = getAccountCollection(firestore, accountId, 'breaches').doc(breachId);
-  const breach = await requireDocument(reference);
-  if (breach.data.decision === null) {
-    throw new RefusalError('breach_decision_required', `${reference.path} has decision null`);
-  }
 }
 
 /** Stores the decision beside the evidence, and replies in the review ticket unless it is closed. */
@@ -53,9 +38,13 @@ export async function writeDecision(
     getCollection(services.firestore, 'tickets').doc(reviewTicketId),
   );
   if (ticket.data.status === 'closed') return;
-  appendOperatorReply(services, batch, ticket, {
+  const reply = {
     // A `requestId` cannot contain a colon, so no other reply has this id.
     id: `decision:${outcome}`,
+    from: 'operator',
     text: `${REPLY_HEADINGS[outcome]}\n\n${reason}`,
-  });
+  } as const;
+  appendReply(services, batch, ticket, reply, { isDecisionPending: false });
+  // A reinstatement has its own `account_ready` notification.
+  if (outcome === 'upheld') createReplyNotification(services, batch, ticket.data);
 }

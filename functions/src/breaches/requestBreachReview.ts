@@ -29,6 +29,7 @@ async function createReviewTicket(
     message,
     hasAttachment: false,
     breachReference: { accountId, breachId },
+    isDecisionPending: true,
     status: 'open',
     replies: [],
     createdAt: now,

@@ -1,4 +1,4 @@
-import { appendOperatorReply, hasReply, requireReplyAllowed } from './appendReply';
+import { appendReply, createReplyNotification, hasReply, requireReplyAllowed } from './appendReply';
 import { appendAuditEntry } from '../audit/appendAuditEntry';
 import type { CallableHandler } from '../callables/handler';
 import { getCollection } from '../database/collections';
@@ -17,7 +17,8 @@ export const answerTicket: CallableHandler<'answerTicket'> = (
     if (hasReply(ticket.data, requestId)) return null;
 
     requireReplyAllowed(ticket.data, 'operator');
-    appendOperatorReply(services, batch, ticket, { id: requestId, text });
+    appendReply(services, batch, ticket, { id: requestId, from: 'operator', text });
+    createReplyNotification(services, batch, ticket.data);
     appendAuditEntry(services, batch, operator, {
       action: 'answerTicket',
       targetType: 'ticket',

@@ -25,30 +25,27 @@ export function appendReply(
   batch: WriteBatch,
   ticket: VersionedDocument<Ticket>,
   reply: Omit<TicketReply, 'at'>,
+  changes: Pick<Ticket, 'isDecisionPending'> = {},
 ): void {
   const now = services.clock.now();
   updateIfUnchanged(batch, ticket, {
+    ...changes,
     replies: [...ticket.data.replies, { ...reply, at: now }],
     status: reply.from === 'operator' ? 'answered' : 'open',
     updatedAt: now,
   });
 }
 
-/**
- * Adds an operator's reply and its `ticket_reply` notification to `batch`. The caller checks
- * whether a reply is allowed and appends the audit entry.
- */
-export function appendOperatorReply(
+/** Notifies the trader of the operator's reply that `batch` appends. `ticket` is the state before it. */
+export function createReplyNotification(
   services: Services,
   batch: WriteBatch,
-  ticket: VersionedDocument<Ticket>,
-  { id, text }: Pick<TicketReply, 'id' | 'text'>,
+  ticket: Ticket,
 ): void {
-  appendReply(services, batch, ticket, { id, text, from: 'operator' });
   createNotification(services, batch, {
-    id: `${ticket.data.id}_reply_${ticket.data.replies.length}`,
-    userId: ticket.data.userId,
-    targetId: ticket.data.id,
+    id: `${ticket.id}_reply_${ticket.replies.length}`,
+    userId: ticket.userId,
+    targetId: ticket.id,
     event: { type: 'ticket_reply' },
   });
 }

@@ -1,6 +1,6 @@
 import { appendAuditEntry } from '../audit/appendAuditEntry';
-import { requireReviewDecided } from '../breaches/decisions';
 import type { CallableHandler } from '../callables/handler';
+import { RefusalError } from '../callables/RefusalError';
 import { getCollection } from '../database/collections';
 import { commitWithRetry } from '../database/commitWithRetry';
 import { requireDocument, updateIfUnchanged } from '../database/documents';
@@ -10,9 +10,15 @@ export const closeTicket: CallableHandler<'closeTicket'> = (services, { ticketId
     const ticket = await requireDocument(
       getCollection(services.firestore, 'tickets').doc(ticketId),
     );
-    const { status, userId } = ticket.data;
+    const { status, userId, isDecisionPending } = ticket.data;
     if (status === 'closed') return null;
-    await requireReviewDecided(services, ticket.data);
+    // A review ticket closed without a decision would leave the trader no way to obtain one.
+    if (isDecisionPending) {
+      throw new RefusalError(
+        'breach_decision_required',
+        `Ticket ${ticketId} has isDecisionPending true`,
+      );
+    }
 
     updateIfUnchanged(batch, ticket, { status: 'closed', updatedAt: services.clock.now() });
     appendAuditEntry(services, batch, operator, {

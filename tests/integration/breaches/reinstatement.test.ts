@@ -3,6 +3,7 @@ import { expect } from 'vitest';
 
 import { closePositions, REASON, test } from './breachTest';
 import { breachAccount, getBreach } from '../../support/breachFixtures';
+import { registerDevice } from '../../support/pushFixtures';
 import { listAccountDocuments, listDocuments } from '../../support/storedDocuments';
 import { getTicket } from '../../support/ticketFixtures';
 import { createTickRunner, getPhaseRecord } from '../sync/syncFixtures';
@@ -101,6 +102,22 @@ test('a record with the full history imports each trade once', async ({
 
   expect(await listAccountDocuments(testContext, account.id, 'trades')).toHaveLength(2);
   expect((await testContext.getAccount(account.id)).monthlyResult?.netProfitCents).toBe(-47_000);
+});
+
+test('sends one push if the breach has a review ticket', async ({
+  testContext,
+  account,
+  client,
+}) => {
+  await client.requestReview();
+  const { token } = await registerDevice(testContext, account.trader);
+
+  await client.reinstateAccount();
+  await testContext.drainOutbox();
+
+  expect(await testContext.inbox.listPushes(token)).toMatchObject([
+    { title: 'Your account is reinstated' },
+  ]);
 });
 
 test('concurrent calls and a retry audit and notify once', async ({

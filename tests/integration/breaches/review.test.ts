@@ -114,6 +114,35 @@ describe('upholdBreach', () => {
   });
 });
 
+describe('isDecisionPending', () => {
+  test('stays true after an answer', async ({ testContext, client }) => {
+    const { ticketId } = await client.requestReview();
+
+    await testContext.callAs(client.operator, 'answerTicket', {
+      ticketId,
+      requestId: 'request-1',
+      text: 'We are checking the price.',
+    });
+
+    expect(await getTicket(testContext, ticketId)).toMatchObject({
+      status: 'answered',
+      isDecisionPending: true,
+    });
+  });
+
+  test.for(['upholdBreach', 'reinstateAccount'])(
+    'is false after %s',
+    async (name, { testContext, account, client }) => {
+      await closePositions(testContext, account);
+      const { ticketId } = await client.requestReview();
+
+      await client[name]();
+
+      expect((await getTicket(testContext, ticketId)).isDecisionPending).toBe(false);
+    },
+  );
+});
+
 describe('closeTicket', () => {
   test('is refused until the breach is decided', async ({ testContext, client }) => {
     const { ticketId } = await client.requestReview();

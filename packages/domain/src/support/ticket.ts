@@ -20,6 +20,8 @@ export interface Ticket {
   hasAttachment: boolean;
   /** The breach under review. Only the server sets it. */
   breachReference: { accountId: string; breachId: string } | null;
+  /** True until that breach is decided, whatever the status. Other tickets lack the field. */
+  isDecisionPending?: boolean;
   status: TicketStatus;
   replies: TicketReply[];
   createdAt: EpochMs;

@@ -15,7 +15,7 @@ export function CloseTicketButton({ ticket }: { ticket: Ticket }): ReactElement 
       variant="secondary"
       icon={CircleCheck}
       label={t('close.action')}
-      isAvailable={ticket.status !== 'closed'}
+      isAvailable={ticket.status !== 'closed' && !ticket.isDecisionPending}
     >
       {(closeDialog) => (
         <ConfirmationDialog

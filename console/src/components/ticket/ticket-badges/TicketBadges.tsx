@@ -11,7 +11,12 @@ export function TicketBadges({ ticket }: { ticket: Ticket }): ReactElement {
   return (
     <Row>
       <StatusBadge status={ticket.status} />
-      {ticket.breachReference !== null && <Badge tone="loss" label={t('breachReview')} />}
+      {ticket.breachReference !== null &&
+        (ticket.isDecisionPending ? (
+          <Badge tone="loss" label={t('breachReview.pending')} />
+        ) : (
+          <Badge tone="neutral" label={t('breachReview.decided')} />
+        ))}
     </Row>
   );
 }

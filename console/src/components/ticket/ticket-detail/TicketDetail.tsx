@@ -2,7 +2,6 @@ import type { Ticket } from '@phasecrest/domain';
 import type { ReactElement } from 'react';
 
 import { BreachPanel } from '../../breach/breach-panel/BreachPanel';
-import { CloseReviewButton } from '../../breach/close-review-button/CloseReviewButton';
 import { PageLayout } from '../../shell/page-layout/PageLayout';
 import { TraderAccountsCard } from '../../trader/trader-accounts-card/TraderAccountsCard';
 import { TraderCard } from '../../trader/trader-card/TraderCard';
@@ -18,13 +17,7 @@ export function TicketDetail({ ticket }: { ticket: Ticket }): ReactElement {
       title={ticket.subject}
       parentSection="tickets"
       badges={<TicketBadges ticket={ticket} />}
-      actions={
-        ticket.breachReference === null ? (
-          <CloseTicketButton ticket={ticket} />
-        ) : (
-          <CloseReviewButton ticket={ticket} {...ticket.breachReference} />
-        )
-      }
+      actions={<CloseTicketButton ticket={ticket} />}
     >
       <SplitView>
         <Stack>
