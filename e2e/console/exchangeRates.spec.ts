@@ -27,7 +27,28 @@ test('a large change of a rate needs a confirmation', async ({ stack, page, cons
 
   await consolePage.getButton('Update IRR').click();
   await consolePage.submitDialog('Save rate', { 'Units per US dollar': '42.100' });
-  await expect(consolePage.dialog.getByRole('alert')).toHaveText('Confirm this to continue');
+  await expect(consolePage.dialog.getByRole('alert')).toContainText('more than 20%');
+
+  await page.getByLabel('The large change from 42000 to 42.1 is correct').check();
+  await consolePage.confirmDialog('Save rate');
+  expect((await reference.get()).data()).toMatchObject({ unitsPerUsd: 42.1 });
+});
+
+test('adding a stored currency with a large change needs a confirmation', async ({
+  stack,
+  page,
+  consolePage,
+}) => {
+  const reference = stack.firestore.doc(RATE_PATH);
+  await reference.set({ currency: 'IRR', unitsPerUsd: 42_000, updatedAt: 0 });
+  await page.goto('/exchange-rates');
+
+  await consolePage.getButton('Add currency').click();
+  await consolePage.submitDialog('Save rate', {
+    'Currency code': 'irr',
+    'Units per US dollar': '42.100',
+  });
+  await expect(consolePage.dialog.getByRole('alert')).toContainText('more than 20%');
 
   await page.getByLabel('The large change from 42000 to 42.1 is correct').check();
   await consolePage.confirmDialog('Save rate');

@@ -26,6 +26,18 @@ test('the audit entry has the previous and the new rate', async ({ testContext, 
   });
 });
 
+test('an unconfirmed change above 20% is refused', async ({ testContext, operator }) => {
+  await expect(
+    testContext.callAs(operator, 'saveExchangeRate', { ...RATE, unitsPerUsd: 3.256 }),
+  ).rejects.toMatchObject({ code: 'rate_change_unconfirmed' });
+});
+
+test('a confirmed change above 20% is saved', async ({ testContext, operator }) => {
+  const rate = { ...RATE, unitsPerUsd: 3.256 };
+  await testContext.callAs(operator, 'saveExchangeRate', { ...rate, isChangeConfirmed: true });
+  expect(await readDocument(testContext, 'exchangeRates/KWD')).toMatchObject(rate);
+});
+
 test('a deleted rate remains only in the audit log', async ({ testContext, operator }) => {
   await testContext.callAs(operator, 'deleteExchangeRate', { currency: 'KWD' });
   expect(await readDocument(testContext, 'exchangeRates/KWD')).toBeUndefined();

@@ -39,9 +39,12 @@ export const operationContracts = {
   },
   saveExchangeRate: {
     access: 'operator',
-    request: exchangeRateSchema,
+    request: exchangeRateSchema.extend({
+      /** Required if `isLargeRateChange` holds against the stored rate. */
+      isChangeConfirmed: z.boolean().optional(),
+    }),
     response: z.custom<null>(),
-    errorCodes: [],
+    errorCodes: ['rate_change_unconfirmed'],
   },
   deleteExchangeRate: {
     access: 'operator',

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { formatSampleConversion, getCurrencyName } from '../../../formatting/currencies';
 import { formatDecimal } from '../../../formatting/decimals';
 import { useCallable } from '../../../hooks/useCallable';
+import { useDocument } from '../../../hooks/useDocument';
 import { FormDialog } from '../../ui/dialog/FormDialog';
 import { useDialogForm } from '../../ui/dialog/useDialogForm';
 import { CheckboxField } from '../../ui/form/CheckboxField';
@@ -22,26 +23,20 @@ interface RateDialogProps {
 export function RateDialog({ rate, onClose }: RateDialogProps): ReactElement {
   const { t } = useTranslation('rates');
   const saveExchangeRate = useCallable('saveExchangeRate');
-
-  function needsConfirmation(unitsPerUsd: number): boolean {
-    return rate !== null && isLargeRateChange(rate.unitsPerUsd, unitsPerUsd);
-  }
-
   const form = useDialogForm({
-    schema: rateFormSchema.refine(
-      ({ unitsPerUsd, isChangeConfirmed }) => isChangeConfirmed || !needsConfirmation(unitsPerUsd),
-      { path: ['isChangeConfirmed'], error: 'confirmation_required' },
-    ),
+    schema: rateFormSchema,
     initialValues: {
       currency: rate?.currency ?? '',
       unitsPerUsd: rate ? formatDecimal(rate.unitsPerUsd) : '',
       isChangeConfirmed: false,
     },
     successMessage: t('save.succeeded'),
-    onSubmit: ({ currency, unitsPerUsd }) => saveExchangeRate({ currency, unitsPerUsd }),
+    onSubmit: (values) => saveExchangeRate(values),
     onClose,
   });
   const typedRate = exchangeRateFormSchema.safeParse(form.values).data;
+  // An added currency can also have a stored rate.
+  const storedRate = useDocument('exchangeRates', typedRate?.currency ?? null).data ?? rate;
 
   return (
     <FormDialog
@@ -72,16 +67,18 @@ export function RateDialog({ rate, onClose }: RateDialogProps): ReactElement {
         inputMode="decimal"
         isMonospace
       />
-      {typedRate && needsConfirmation(typedRate.unitsPerUsd) && (
-        <CheckboxField
-          form={form}
-          name="isChangeConfirmed"
-          label={t('save.largeChange', {
-            previousRate: form.initialValues.unitsPerUsd,
-            rate: formatDecimal(typedRate.unitsPerUsd),
-          })}
-        />
-      )}
+      {typedRate &&
+        storedRate &&
+        isLargeRateChange(storedRate.unitsPerUsd, typedRate.unitsPerUsd) && (
+          <CheckboxField
+            form={form}
+            name="isChangeConfirmed"
+            label={t('save.largeChange', {
+              previousRate: formatDecimal(storedRate.unitsPerUsd),
+              rate: formatDecimal(typedRate.unitsPerUsd),
+            })}
+          />
+        )}
     </FormDialog>
   );
 }
