@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { RouterProvider } from 'react-router-dom';
 
-import logoUrl from '../../assets/logo-mark.svg';
 import { ToastHost } from './components/ui/toast-host/ToastHost';
 import { ServicesContext } from './context/ServicesContext';
 import { router } from './navigation/router';
@@ -10,7 +9,6 @@ import type { ConsoleServices } from './services/consoleServices';
 export function App({ services }: { services: ConsoleServices }): ReactElement {
   return (
     <ServicesContext value={services}>
-      <link rel="icon" href={logoUrl} />
       <RouterProvider router={router} />
       <ToastHost />
     </ServicesContext>
