@@ -1,12 +1,15 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 
+import { MINUTE_MS } from '@phasecrest/domain';
+
 import { startBackend, startScheduler } from './backend';
 import { CONSOLE_SERVER_ARGUMENTS } from './consoleServer';
 import { runWithoutTriggers } from './emulators';
 import { printIncomingMessages, printSummary } from './summary';
 import { Supervisor } from './Supervisor';
-import { LOOPBACK_HOST, PORTS } from '../addresses';
+import { waitForServer } from './waitForServer';
+import { getServerUrl, LOOPBACK_HOST, PORTS } from '../addresses';
 import { createControlClients } from '../fakes/controlClients';
 import type { FakeMt5Gateway } from '../fakes/mt5/FakeMt5Gateway';
 import { loadFeed } from '../feeds/loadFeed';
@@ -14,6 +17,8 @@ import type { ProvisionedAccount } from '../fixtures/accounts';
 import { createDevServices } from '../functions/createDevServices';
 import { seedProject } from '../seed/seedProject';
 import { SettableClock } from '../SettableClock';
+
+const CLIENT_START_TIMEOUT_MS = 3 * MINUTE_MS;
 
 function findLanHost(): string {
   const address = Object.values(networkInterfaces())
@@ -68,8 +73,10 @@ async function startDevStack(supervisor: Supervisor): Promise<void> {
   startScheduler(supervisor);
   supervisor.startService('console', ['vite', ...CONSOLE_SERVER_ARGUMENTS]);
   printIncomingMessages(fakes.inbox);
-  printSummary(lanHost, accounts);
   startExpo(supervisor, lanHost);
+  await waitForServer(`${getServerUrl('expo')}/status`, CLIENT_START_TIMEOUT_MS);
+  await waitForServer(getServerUrl('console'), CLIENT_START_TIMEOUT_MS);
+  printSummary(lanHost, accounts);
 }
 
 const supervisor = new Supervisor();
