@@ -12,6 +12,7 @@ import { waitUntil } from '../waitUntil';
 const START_TIMEOUT_MS = 3 * MINUTE_MS;
 /** The CLI resolves paths from its configuration file, so this copy is also in the repository root. */
 const LAN_CONFIG_PATH = 'firebase.lan.json';
+const FIRESTORE_TRIGGER_NAMES = ['updateLeaderboardEntries', 'executeOutboxCommand'];
 /** The CLI's routine status lines, which would hide errors and the Auth emulator's links. */
 const IGNORED_OUTPUT = [
   /Beginning execution of|Finished ".+" in|request verification passed/,
@@ -42,6 +43,18 @@ async function areEmulatorsReady(): Promise<boolean> {
   }
 }
 
+/**
+ * The emulator serves callables before it has registered the Firestore triggers, and
+ * `runWithoutTriggers` disables only the registered ones.
+ */
+async function areTriggersRegistered(): Promise<boolean> {
+  const { backends } = await requestJson<{
+    backends: { functionTriggers: { name: string }[] }[];
+  }>('GET', `${getServerUrl('functions')}/backends`);
+  const triggers = backends.flatMap(({ functionTriggers }) => functionTriggers);
+  return FIRESTORE_TRIGGER_NAMES.every((name) => triggers.some((trigger) => trigger.name === name));
+}
+
 export async function startEmulators(supervisor: Supervisor, isLan: boolean): Promise<void> {
   const configPath = isLan ? await writeLanConfig() : 'firebase.dev.json';
   supervisor.startService(
@@ -65,6 +78,11 @@ export async function startEmulators(supervisor: Supervisor, isLan: boolean): Pr
     },
   );
   await waitUntil('the emulators have loaded the functions', areEmulatorsReady, START_TIMEOUT_MS);
+  await waitUntil(
+    `${FIRESTORE_TRIGGER_NAMES.join(' and ')} are registered`,
+    areTriggersRegistered,
+    START_TIMEOUT_MS,
+  );
 }
 
 /** Runs `writeData` while Firestore writes fire no function. */
