@@ -1,7 +1,7 @@
 import type { AccountCredentials } from '@phasecrest/domain';
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 
+import { copyPassword, copyText } from '../../services/device/clipboard';
 import { showToast } from '../../stores/toastStore';
 
 type CopyableField = Exclude<keyof AccountCredentials, 'platform'>;
@@ -10,7 +10,8 @@ type CopyableField = Exclude<keyof AccountCredentials, 'platform'>;
 export function useCopyCredential(): (field: CopyableField, value: string) => Promise<void> {
   const { t } = useTranslation('credentials');
   return async (field, value) => {
-    await setStringAsync(value);
+    const isPassword = field === 'password' || field === 'investorPassword';
+    await (isPassword ? copyPassword(value) : copyText(value));
     showToast({ tone: 'profit', message: t(`${field}.copied`) });
   };
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useCopyCredential } from './useCopyCredential';
 import { useScreenCaptureBlock } from './useScreenCaptureBlock';
 import { useScreenExitSignal } from './useScreenExitSignal';
+import { COPIED_PASSWORD_TIMEOUT_MINUTES } from '../../services/device/clipboard';
 import type { DeviceAuthenticationResult } from '../../services/device/deviceAuthenticator';
 import { callFunction } from '../../services/firebase/callFunction';
 import { useAction } from '../useAction';
@@ -20,6 +21,7 @@ export interface PasswordAccess {
   pendingField: PasswordField | null;
   authenticationFailure: AuthenticationFailure | null;
   errorMessage: string | null;
+  clipboardTimeoutMinutes: number;
   revealPassword: (field: PasswordField) => void;
   copyPassword: (field: PasswordField) => void;
   hidePassword: () => void;
@@ -73,6 +75,7 @@ export function usePasswordAccess(accountId: string): PasswordAccess {
     pendingField: request.isPending ? requestedField : null,
     authenticationFailure,
     errorMessage: request.errorMessage,
+    clipboardTimeoutMinutes: COPIED_PASSWORD_TIMEOUT_MINUTES,
     revealPassword: (field) => void request.execute({ field, purpose: 'reveal' }),
     copyPassword,
     hidePassword: () => setRevealedPasswords(null),

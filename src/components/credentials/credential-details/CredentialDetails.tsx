@@ -54,7 +54,7 @@ export function CredentialDetails({ account }: { account: TradingAccount }): Rea
         <CredentialRow label={t('platform.label')} value={t(`platform.${platform}`)} />
       </SettingsSection>
       <AppText variant="caption" color="muted">
-        {t('protection')}
+        {t('protection', { minutes: access.clipboardTimeoutMinutes })}
       </AppText>
       {status === 'active' && <LoginSteps server={server} />}
     </>

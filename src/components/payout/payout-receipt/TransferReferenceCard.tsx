@@ -1,11 +1,9 @@
-import * as Clipboard from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAction } from '../../../hooks/useAction';
-import { showToast } from '../../../stores/toastStore';
+import { useCopyText } from '../../../hooks/useCopyText';
 import { spacing } from '../../../styles/tokens';
 import { AppText } from '../../ui/app-text/AppText';
 import { Card } from '../../ui/card/Card';
@@ -13,10 +11,7 @@ import { IconButton } from '../../ui/icon-button/IconButton';
 
 export function TransferReferenceCard({ reference }: { reference: string }): ReactElement {
   const { t } = useTranslation('payout', { keyPrefix: 'detail' });
-  const copyReference = useAction(() => Clipboard.setStringAsync(reference), {
-    isAllowedOffline: true,
-    onSuccess: () => showToast({ message: t('referenceCopied') }),
-  });
+  const copyReference = useCopyText(reference, t('referenceCopied'));
 
   return (
     <Card style={styles.card}>
