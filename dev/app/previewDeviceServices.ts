@@ -17,7 +17,7 @@ export function createPreviewDeviceServices(): DeviceServices {
           ? 'authenticated'
           : 'cancelled',
     },
-    fileSharingService: { shareCsv: downloadCsv },
+    fileSharingService: { shareCsv: downloadCsv, deleteSharedFiles: () => Promise.resolve() },
     screenCaptureGuard: {
       blockCapture: () => Promise.resolve(),
       allowCapture: () => Promise.resolve(),

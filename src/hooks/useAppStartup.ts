@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import type { AppServices } from '../services/appServices';
 import { trackSession } from '../services/auth/trackSession';
 import { trackDeviceState } from '../services/device/trackDeviceState';
+import { trackSignOut } from '../services/device/trackSignOut';
 import { trackPushRegistration } from '../services/push/trackPushRegistration';
 import { useSessionStore } from '../stores/sessionStore';
 import { FONT_ASSETS } from '../styles/fonts';
@@ -16,6 +17,7 @@ export function useAppStartup(services: AppServices): boolean {
   const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
 
   useEffect(() => trackDeviceState(services), [services]);
+  useEffect(() => trackSignOut(services), [services]);
   useEffect(() => trackSession(services), [services]);
   useEffect(() => trackPushRegistration(services), [services]);
   useEffect(() => {

@@ -6,6 +6,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { launchApp } from './support/launchApp';
 import { openScreen } from './support/navigation';
 import { pressButton } from './support/userActions';
+import { clearCopiedPassword } from '../../src/services/device/clipboard';
 import { createStackContext } from '../support/stackContext';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
@@ -20,6 +21,7 @@ beforeAll(async () => {
   ({ password, investorPassword } = await stack.mt5.getAccount(account.login));
 });
 beforeEach(() => jest.mocked(setStringAsync).mockClear());
+afterEach(clearCopiedPassword);
 afterAll(() => stack.close());
 
 async function openCredentials() {
@@ -59,6 +61,20 @@ test('copying the password does not show it', async () => {
   await screen.findByText('Password copied');
   expect(setStringAsync).toHaveBeenCalledWith(password);
   expect(queryPassword()).toBeNull();
+});
+
+test.each([
+  ['Copy password', 'Password copied'],
+  ['Copy investor password', 'Investor password copied'],
+])('sign-out empties the clipboard after "%s"', async (buttonName, confirmation) => {
+  await openCredentials();
+  await pressButton(buttonName);
+  await screen.findByText(confirmation);
+
+  openScreen('Tabs', { screen: 'Profile' });
+  await pressButton('Sign out');
+
+  await waitFor(() => expect(setStringAsync).toHaveBeenLastCalledWith(''));
 });
 
 test('copying the login needs no device check', async () => {

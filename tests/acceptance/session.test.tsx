@@ -105,6 +105,28 @@ describe('sign-out', () => {
     await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
   });
 
+  test('deletes the exported files', async () => {
+    const { services } = await launchApp({ signedInAs: await stack.createTrader() });
+    const { deleteSharedFiles } = services.fileSharingService;
+    deleteSharedFiles.mockClear();
+
+    await signOutFromProfile();
+
+    await screen.findByRole('button', { name: 'Sign in' });
+    expect(deleteSharedFiles).toHaveBeenCalledTimes(1);
+  });
+
+  test('completes and reports the error if the exported files cannot be deleted', async () => {
+    const { services } = await launchApp({ signedInAs: await stack.createTrader() });
+    const error = new Error('Injected failure');
+    services.fileSharingService.deleteSharedFiles.mockRejectedValueOnce(error);
+
+    await signOutFromProfile();
+
+    await screen.findByRole('button', { name: 'Sign in' });
+    expect(services.crashReporter.reportError).toHaveBeenCalledWith(error);
+  });
+
   test('is not treated as an expiry', async () => {
     const trader = await stack.createTrader();
     await launchApp({ signedInAs: trader });

@@ -15,7 +15,10 @@ export function createFakeDeviceServices() {
     deviceAuthenticator: {
       authenticateUser: jest.fn(async (): Promise<DeviceAuthenticationResult> => 'authenticated'),
     },
-    fileSharingService: { shareCsv: jest.fn<Promise<void>, [fileName: string, content: string]>() },
+    fileSharingService: {
+      shareCsv: jest.fn<Promise<void>, [fileName: string, content: string]>(),
+      deleteSharedFiles: jest.fn(async () => {}),
+    },
     screenCaptureGuard,
   } satisfies DeviceServices;
 }
