@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConnectionBanner } from '../components/connection/connection-banner/ConnectionBanner';
+import { EmptyListView } from '../components/connection/empty-list-view/EmptyListView';
 import { NotificationRow } from '../components/notifications/notification-row/NotificationRow';
 import { UnreadSummary } from '../components/notifications/unread-summary/UnreadSummary';
 import { EmptyState } from '../components/ui/empty-state/EmptyState';
@@ -11,11 +12,9 @@ import { PagedList } from '../components/ui/paged-list/PagedList';
 import { ScreenContainer } from '../components/ui/screen-container/ScreenContainer';
 import { useNotifications } from '../hooks/notifications/useNotifications';
 import { useOpenNotification } from '../hooks/notifications/useOpenNotification';
-import { useErrorMessage } from '../hooks/useErrorMessage';
 
 export function NotificationsScreen(): ReactElement {
   const { t } = useTranslation('notifications');
-  const getErrorMessage = useErrorMessage();
   const notifications = useNotifications();
   const openNotification = useOpenNotification();
   const [openingId, setOpeningId] = useState<string | null>(null);
@@ -46,11 +45,10 @@ export function NotificationsScreen(): ReactElement {
         separator="divider"
         header={items.length > 0 ? <UnreadSummary unreadCount={notifications.unreadCount} /> : null}
         emptyState={
-          <EmptyState icon={Bell} title={t('empty.title')} message={t('empty.message')} />
+          <EmptyListView resource={notifications}>
+            <EmptyState icon={Bell} title={t('empty.title')} message={t('empty.message')} />
+          </EmptyListView>
         }
-        isLoading={notifications.status === 'loading'}
-        errorMessage={notifications.error && getErrorMessage(notifications.error)}
-        onRetry={notifications.retry}
         hasMore={notifications.hasMore}
         onLoadMore={notifications.loadMore}
       />

@@ -3,6 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import type { PagedResource } from '../../../hooks/usePagedQuery';
 import { PagedList } from '../../ui/paged-list/PagedList';
+import { EmptyListView } from '../empty-list-view/EmptyListView';
 
 type PagedResourceListProps<Item> = Pick<
   ComponentProps<typeof PagedList<Item>>,
@@ -12,16 +13,16 @@ type PagedResourceListProps<Item> = Pick<
 /** A `PagedList` that takes its items, paging, refresh and error states from `usePagedQuery`. */
 export function PagedResourceList<Item>({
   resource,
+  emptyState,
   ...listProps
 }: PagedResourceListProps<Item>): ReactElement {
   const getErrorMessage = useErrorMessage();
-  const error = resource.error ?? resource.refreshError;
   return (
     <PagedList
       {...listProps}
       items={resource.data ?? []}
-      isLoading={resource.status === 'loading'}
-      errorMessage={error && getErrorMessage(error)}
+      emptyState={<EmptyListView resource={resource}>{emptyState}</EmptyListView>}
+      errorMessage={resource.refreshError && getErrorMessage(resource.refreshError)}
       onRetry={resource.retry}
       hasMore={resource.hasMore}
       isLoadingMore={resource.isLoadingMore}

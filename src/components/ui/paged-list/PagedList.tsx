@@ -5,12 +5,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../../styles/tokens';
 import { Divider } from '../divider/Divider';
-import { ErrorState } from '../error-state/ErrorState';
 import { Notice } from '../notice/Notice';
 import { renderRefreshControl, type RefreshProps } from '../refreshControl';
-import { SkeletonCards } from '../skeleton/SkeletonCards';
 
-const SKELETON_HEIGHTS = [56, 56, 56, 56, 56, 56];
 // By default FlashList scrolls past rows that are added at the top, which hides the newest one.
 const SCROLL_ANCHORING = { disabled: true };
 
@@ -22,9 +19,7 @@ interface PagedListProps<Item> extends RefreshProps {
   separator?: 'divider' | 'gap';
   header?: ReactElement | null;
   emptyState?: ReactElement;
-  /** True until the first page has loaded. */
-  isLoading?: boolean;
-  /** Fills the list while it has no items, and follows the last item otherwise. */
+  /** The error of a refresh or of a later page. It appears at the end of the list. */
   errorMessage?: string | null;
   onRetry?: () => void;
   hasMore?: boolean;
@@ -43,7 +38,6 @@ export function PagedList<Item>({
   separator = 'gap',
   header,
   emptyState,
-  isLoading = false,
   errorMessage,
   onRetry,
   hasMore = false,
@@ -52,17 +46,11 @@ export function PagedList<Item>({
   ...refreshProps
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation('ui');
-  const canLoadMore = hasMore && !isLoading && !isLoadingMore && !errorMessage;
-
-  function renderEmptyContent(): ReactElement | undefined {
-    if (isLoading) return <SkeletonCards heights={SKELETON_HEIGHTS} />;
-    if (errorMessage) return <ErrorState message={errorMessage} onRetry={onRetry} />;
-    return emptyState;
-  }
+  const canLoadMore = hasMore && !isLoadingMore && !errorMessage;
 
   function renderFooter(): ReactElement | null {
     if (isLoadingMore) return <ActivityIndicator aria-label={t('loading')} color={colors.accent} />;
-    if (!errorMessage || items.length === 0) return null;
+    if (!errorMessage) return null;
     return (
       <Notice
         tone="loss"
@@ -80,7 +68,7 @@ export function PagedList<Item>({
       ItemSeparatorComponent={separator === 'divider' ? Divider : RowGap}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={renderEmptyContent()}
+      ListEmptyComponent={emptyState}
       ListFooterComponent={renderFooter()}
       ListFooterComponentStyle={styles.footer}
       contentContainerStyle={styles.content}
