@@ -29,5 +29,13 @@ export function CountryFlag({ countryCode, label = '' }: CountryFlagProps): Reac
 }
 
 const styles = StyleSheet.create({
-  flag: { width: 24, height: 16, borderRadius: 2, backgroundColor: colors.overlay },
+  flag: {
+    width: 24,
+    height: 16,
+    borderRadius: 2,
+    // Outlines a black stripe, which would otherwise merge with the canvas.
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.borderInput,
+    backgroundColor: colors.overlay,
+  },
 });
