@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import { DAY_MS } from '@phasecrest/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { applyActionCode, confirmPasswordReset } from 'firebase/auth';
 
 import { launchApp } from './support/launchApp';
 import { fillField, pressButton, pressControl, submitSignInForm } from './support/userActions';
 import { sendSignInLink } from '../../functions/src/auth/sendSignInLink';
+import { useClockStore } from '../../src/stores/clockStore';
 import { waitForSignInCode } from '../support/signInCodes';
 import { createStackContext } from '../support/stackContext';
 
@@ -100,6 +102,23 @@ describe('sign-up', () => {
     await screen.findByText(UNVERIFIED_TITLE);
     expect(await getProfile(credentials.email)).toMatchObject({ alias: 'Night Owl' });
     expect(await stack.listAuthLinks(credentials.email)).toHaveLength(1);
+  });
+});
+
+describe('sign-up on a phone with a wrong clock', () => {
+  afterEach(() => {
+    jest.mocked(Date.now).mockRestore();
+    useClockStore.setState(useClockStore.getInitialState());
+  });
+
+  test.each([3, -3])('reaches the verification with an error of %i days', async (dayCount) => {
+    const getSystemTime = Date.now;
+    jest.spyOn(Date, 'now').mockImplementation(() => getSystemTime() + dayCount * DAY_MS);
+    await launchApp();
+
+    await submitSignUpForm(createCredentials());
+
+    expect(await screen.findByText(UNVERIFIED_TITLE)).toBeOnTheScreen();
   });
 });
 

@@ -6,6 +6,7 @@ import {
   type User,
 } from 'firebase/auth';
 
+import { refreshIdToken } from './refreshIdToken';
 import { enqueueSessionTask, synchronizeSession, toSessionUser } from './synchronizeSession';
 import { useSessionStore } from '../../stores/sessionStore';
 import type { FirebaseHandles } from '../firebase/firebaseHandles';
@@ -27,6 +28,8 @@ async function registerProfile(
   values: ProfileFormValues,
 ): Promise<void> {
   const user = requireCurrentUser(auth);
+  // Sets the clock offset first, because the rules compare `createdAt` with the server's time.
+  await sendRequest(() => refreshIdToken(user));
   await createProfileIfMissing(firestore, toSessionUser(user), values);
   if (!user.emailVerified) await sendVerificationMail(auth);
 }
@@ -48,7 +51,7 @@ export async function resumeSignUp(
   firebase: FirebaseHandles,
   values: ProfileFormValues,
 ): Promise<void> {
-  await registerProfile(firebase, values);
+  await enqueueSessionTask(() => registerProfile(firebase, values));
   await synchronizeSession(firebase);
 }
 

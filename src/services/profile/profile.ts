@@ -1,6 +1,7 @@
 import { createUserProfile, type ProfileFormValues, type UserProfile } from '@phasecrest/domain';
 import { doc, setDoc, type DocumentReference, type Firestore } from 'firebase/firestore';
 
+import { getCurrentTime } from '../../stores/clockStore';
 import type { SessionUser } from '../../stores/sessionStore';
 import { getCollection } from '../firebase/collections';
 import { findDocument } from '../firebase/queries';
@@ -33,6 +34,6 @@ export async function createProfileIfMissing(
   values: ProfileFormValues,
 ): Promise<void> {
   if (await hasProfile(firestore, user.id)) return;
-  const profile = createUserProfile(user, values, Date.now());
+  const profile = createUserProfile(user, values, getCurrentTime());
   await sendRequest(() => setDoc(getProfileReference(firestore, user.id), profile));
 }
