@@ -1,7 +1,12 @@
 import { CALLABLE_NAMES, type CallableName } from '@phasecrest/domain';
 import { mapValues, range } from 'es-toolkit';
 import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
-import { onCall, onRequest, type HttpsFunction } from 'firebase-functions/https';
+import {
+  onCall,
+  onRequest,
+  type CallableOptions,
+  type HttpsFunction,
+} from 'firebase-functions/https';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 
 import { executeCallable } from './callables/executeCallable';
@@ -19,9 +24,14 @@ import { createShard, type Shard } from './sync/sharding';
 const JOB_TIMEOUT_SECONDS = 540;
 /** The last tick starts after 50 s, so the default of 60 s would abort a slow one. */
 const SYNC_TIMEOUT_SECONDS = 120;
+const CALLABLE_OPTIONS: Partial<Record<CallableName, CallableOptions>> = {
+  // Anyone can make it store a counter per e-mail address. A call holds one of these 800 request
+  // slots for 4 s, which limits that to about 200 counters a second.
+  requestSignInLink: { maxInstances: 10, concurrency: 80 },
+};
 
 function createCallable(getServices: () => Services, name: CallableName): HttpsFunction {
-  return onCall(async ({ data, auth }) => {
+  return onCall(CALLABLE_OPTIONS[name] ?? {}, async ({ data, auth }) => {
     try {
       return await executeCallable(getServices(), name, data, auth?.token);
     } catch (error) {

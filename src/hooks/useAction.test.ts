@@ -35,6 +35,7 @@ test('starts nothing offline and says why', async () => {
 
 test.each([
   [{ code: 'functions/resource-exhausted', details: { code: 'rate_limited' } }, /^Too many/],
+  [{ code: 'functions/resource-exhausted' }, /^Too many/],
   [{ code: 'functions/failed-precondition', details: { code: 'future_code' } }, /^Something went/],
   [{ code: 'functions/internal' }, /^No connection/],
   [{ code: 'functions/deadline-exceeded' }, /taking too long/],

@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 
-import { MINUTE_MS, SECOND_MS } from '@phasecrest/domain';
+import { MINUTE_MS, SECOND_MS, SIGN_IN_CODE_VALIDITY_MINUTES } from '@phasecrest/domain';
 import * as logger from 'firebase-functions/logger';
 
 import { sendSignInLink } from './sendSignInLink';
@@ -9,7 +9,8 @@ import { enforceRateLimit } from '../callables/rateLimit';
 import { getErrorMessage } from '../errorMessage';
 
 const MAX_LINKS_PER_WINDOW = 5;
-const RATE_LIMIT_WINDOW_MS = 15 * MINUTE_MS;
+/** Every link outlasts its window, so a stranger who uses up the limit cannot block the sign-in. */
+const RATE_LIMIT_WINDOW_MS = SIGN_IN_CODE_VALIDITY_MINUTES * MINUTE_MS;
 /** Long enough for an SMTP delivery, since the runtime throttles work that outlasts the response. */
 const RESPONSE_DELAY_MS = 4 * SECOND_MS;
 

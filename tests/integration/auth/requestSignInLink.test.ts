@@ -1,11 +1,22 @@
+import { MINUTE_MS } from '@phasecrest/domain';
 import { describe } from 'vitest';
 
 import { test } from '../../support/integrationTest';
 import { waitForSignInCode } from '../../support/signInCodes';
 import type { TestContext } from '../../support/testContext';
 
+const WINDOW_MS = 15 * MINUTE_MS;
+
 function requestLink(testContext: TestContext, email: string) {
   return testContext.callAs(null, 'requestSignInLink', { email });
+}
+
+function reachRateLimit(testContext: TestContext, email: string) {
+  return Promise.all(Array.from({ length: 5 }, () => requestLink(testContext, email)));
+}
+
+function getWindowEnd({ clock }: TestContext) {
+  return clock.now() - (clock.now() % WINDOW_MS) + WINDOW_MS;
 }
 
 // The tests overlap because the callable delays every response by the same few seconds.
@@ -57,8 +68,39 @@ describe.concurrent('requestSignInLink', () => {
     expect,
   }) => {
     const email = 'unknown@phasecrest.test';
-    await Promise.all(Array.from({ length: 5 }, () => requestLink(testContext, email)));
+    await reachRateLimit(testContext, email);
 
     await expect(requestLink(testContext, email)).rejects.toMatchObject({ code: 'rate_limited' });
+  });
+
+  test('an address at its limit has a link that works until the window ends', async ({
+    testContext,
+    expect,
+  }) => {
+    const { email } = await testContext.createTrader();
+    testContext.clock.setTime(getWindowEnd(testContext));
+    await reachRateLimit(testContext, email);
+    const code = await waitForSignInCode(testContext, email);
+
+    testContext.clock.advanceTime(WINDOW_MS - 1);
+
+    expect(await testContext.callAs(null, 'redeemSignInCode', { code })).toHaveProperty(
+      'customToken',
+    );
+  });
+
+  test('stores only one expiring counter for an unknown address', async ({
+    testContext,
+    expect,
+  }) => {
+    const { firestore } = testContext;
+
+    await reachRateLimit(testContext, 'unknown@phasecrest.test');
+
+    const { docs: counters } = await firestore.collection('rateLimits').get();
+    expect(counters.map((counter) => counter.get('expiresAt').toMillis())).toEqual([
+      getWindowEnd(testContext),
+    ]);
+    expect(await firestore.collection('signInCodes').listDocuments()).toEqual([]);
   });
 });

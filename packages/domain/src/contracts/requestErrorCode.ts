@@ -29,6 +29,8 @@ const CODES_BY_FIREBASE_CODE: Record<string, RequestErrorCode> = {
   'functions/deadline-exceeded': 'timeout',
   // The Functions SDK reports a failed `fetch` as `internal`.
   'functions/internal': 'network',
+  // Cloud Run answers 429, without `details`, when every instance of a function is busy.
+  'functions/resource-exhausted': 'rate_limited',
   'functions/unauthenticated': 'unauthenticated',
   'functions/unavailable': 'network',
   // Firestore's codes have no prefix.
