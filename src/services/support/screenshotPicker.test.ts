@@ -1,4 +1,5 @@
 import { ATTACHMENT_MAX_BASE64_LENGTH } from '@phasecrest/domain';
+import { Platform } from 'react-native';
 
 import { createScreenshotPicker } from './screenshotPicker';
 
@@ -33,10 +34,21 @@ beforeEach(() => {
   mockRequestPermission.mockResolvedValue({ granted: true });
 });
 
-test('reports a denied permission', async () => {
+afterEach(() => jest.restoreAllMocks());
+
+test('reports a denied permission on iOS', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
   mockRequestPermission.mockResolvedValue({ granted: false });
 
   expect(await pickScreenshot()).toEqual({ status: 'denied' });
+});
+
+test('opens the picker on Android without a permission', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  mockRequestPermission.mockResolvedValue({ granted: false });
+  mockSave.mockResolvedValue({ base64: '/9j/' });
+
+  expect(await pickScreenshot()).toEqual({ status: 'picked', jpegBase64: '/9j/' });
 });
 
 test('shrinks an image until it fits', async () => {

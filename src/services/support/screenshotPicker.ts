@@ -1,6 +1,7 @@
 import { ATTACHMENT_MAX_BASE64_LENGTH } from '@phasecrest/domain';
 import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 export type ScreenshotResult =
   { status: 'picked'; jpegBase64: string } | { status: 'cancelled' | 'denied' | 'too_large' };
@@ -38,6 +39,13 @@ async function saveAsJpeg(
   return jpeg;
 }
 
+async function requestPhotoAccess(): Promise<boolean> {
+  // Android's system picker needs no permission. Below API level 33 the request would be denied,
+  // because it asks for the storage permissions that app.json blocks.
+  if (Platform.OS === 'android') return true;
+  return (await ImagePicker.requestMediaLibraryPermissionsAsync()).granted;
+}
+
 /** The picker and the encoder each leave a copy of the photo in the cache; `deleteFile` removes it. */
 export function createScreenshotPicker(deleteFile: (uri: string) => void): ScreenshotPicker {
   async function encodeWithinLimit(asset: ImagePicker.ImagePickerAsset): Promise<ScreenshotResult> {
@@ -53,8 +61,7 @@ export function createScreenshotPicker(deleteFile: (uri: string) => void): Scree
 
   return {
     async pickScreenshot() {
-      const permission = await ImagePicker.requestMediaLibraryPermissionsAsync();
-      if (!permission.granted) return { status: 'denied' };
+      if (!(await requestPhotoAccess())) return { status: 'denied' };
       const { assets } = await ImagePicker.launchImageLibraryAsync({ mediaTypes: ['images'] });
       const asset = assets?.[0];
       if (asset === undefined) return { status: 'cancelled' };
