@@ -28,6 +28,7 @@ const createHeartbeat = () => ({
   firstBucket: 0,
   lastBucket: 1023,
   syncedAt: Date.now(),
+  polledAt: Date.now(),
   earliestRecordAt: Date.now(),
 });
 

@@ -26,6 +26,7 @@ const SERVER_WRITTEN_PATHS: [path: string, readers: Role[]][] = [
   ['outbox/e', ['operator']],
   ['syncErrors/e', ['operator']],
   ['operators/secondOperator', ['operator']],
+  ['accountRevisions/r', []],
   ['credentials/a', []],
   ['signInCodes/c', []],
   ['pushTokens/t', []],

@@ -13,6 +13,7 @@ import { commitWithRetry } from '../database/commitWithRetry';
 import { requireDocument, updateIfUnchanged } from '../database/documents';
 import { createNotification } from '../notifications/createNotification';
 import type { Services } from '../services';
+import { enqueueAccountRevision } from '../sync/accountRevisions';
 import type { AccountUpdate } from '../sync/accountUpdate';
 import { writeAccountUpdate } from '../sync/writeAccountUpdate';
 
@@ -40,6 +41,7 @@ function writeReinstatement(services: Services, batch: WriteBatch, update: Accou
   const { id: accountId, userId, phase, breachCount } = update.account;
   const changeId = `reinstated_${breachCount}`;
   writeAccountUpdate(services, batch, update);
+  enqueueAccountRevision(services.firestore, batch, update.account);
   batch.update(getAccountCollection(services.firestore, accountId, 'phaseRecords').doc(phase), {
     result: 'in_progress',
     endedAt: null,

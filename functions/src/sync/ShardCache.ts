@@ -2,29 +2,29 @@ import {
   containsBucket,
   findAccountHeartbeat,
   MINUTE_MS,
-  SECOND_MS,
   type EpochMs,
   type ShardHeartbeat,
   type TradingAccount,
 } from '@phasecrest/domain';
-import { identity, minBy } from 'es-toolkit';
-import type { Query, QueryDocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
+import { identity, isEqual, minBy, uniq } from 'es-toolkit';
+import type { QueryDocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
 
 import { getCollection } from '../database/collections';
-import { toVersionedDocument, type VersionedDocument } from '../database/documents';
+import { findDocument, toVersionedDocument, type VersionedDocument } from '../database/documents';
 import { isWriteConflict } from '../database/writeErrors';
 import type { Services } from '../services';
-import type { Shard } from './sharding';
+import { listAccountRevisions, type AccountRevision } from './accountRevisions';
+import { mapToCompletion } from './mapToCompletion';
+import { areRangesOverlapping, type Shard } from './sharding';
 
 export interface AccountDocument extends VersionedDocument<TradingAccount> {
   /** Of the record that produced `data`. Absent after a read from Firestore or a feed issue. */
   recordFingerprint?: string;
 }
 
-/** Covers the delay between taking `revisedAt` from the clock and committing it. */
-const REVISION_OVERLAP_MS = 30 * SECOND_MS;
-/** Bounds how long a write that did not set `revisedAt` stays unnoticed. */
+/** Bounds how long a write that enqueued no revision stays unnoticed. */
 const RELOAD_INTERVAL_MS = 10 * MINUTE_MS;
+const CONCURRENT_READS = 50;
 
 function hasLiveLogin({ status, suspension }: TradingAccount): boolean {
   if (status !== 'suspended') return status === 'active';
@@ -35,9 +35,11 @@ function hasLiveLogin({ status, suspension }: TradingAccount): boolean {
 export class ShardCache {
   private readonly accountsById = new Map<string, AccountDocument>();
   private heartbeats: ShardHeartbeat[] = [];
-  private heartbeatUpdateTime: Timestamp | undefined;
-  private refreshedAt: EpochMs | null = null;
-  private loadedAt: EpochMs = 0;
+  /** By document id, for the heartbeats whose buckets overlap the shard's. */
+  private heartbeatUpdateTimes = new Map<string, Timestamp | undefined>();
+  /** Read by the last `refresh`, and deleted with the next heartbeat. */
+  private revisions: QueryDocumentSnapshot<AccountRevision>[] = [];
+  private loadedAt: EpochMs | null = null;
 
   constructor(
     private readonly services: Services,
@@ -56,7 +58,7 @@ export class ShardCache {
   setAccount(document: AccountDocument): void {
     const account = document.data;
     if (!hasLiveLogin(account) || !containsBucket(this.shard, account.syncBucket)) {
-      this.deleteAccount(account.id);
+      this.accountsById.delete(account.id);
       return;
     }
     const heartbeat = findAccountHeartbeat(account, this.heartbeats);
@@ -73,51 +75,44 @@ export class ShardCache {
     data.lastSyncAt = Math.min(recordedAt, receivedAt);
   }
 
-  deleteAccount(accountId: string): void {
-    this.accountsById.delete(accountId);
+  /** Replaces the account's entry with its stored state. */
+  async loadAccount(accountId: string): Promise<void> {
+    const accounts = getCollection(this.services.firestore, 'accounts');
+    const document = await findDocument(accounts.doc(accountId));
+    if (document === null) this.accountsById.delete(accountId);
+    else this.setAccount(document);
   }
 
   /** Makes the next `refresh` load the whole shard. */
   invalidate(): void {
     this.accountsById.clear();
-    this.refreshedAt = null;
+    this.loadedAt = null;
   }
 
   async refresh(): Promise<void> {
-    const startedAt = this.services.clock.now();
-    // Heartbeats are read first, so that none is newer than the accounts that it dates.
-    const heartbeats = await getCollection(this.services.firestore, 'syncShards').get();
-    const updateTime = heartbeats.docs.find(
-      ({ id }) => id === String(this.shard.index),
-    )?.updateTime;
-    const hasOverlappingRun = updateTime?.valueOf() !== this.heartbeatUpdateTime?.valueOf();
-    if (hasOverlappingRun || startedAt - this.loadedAt >= RELOAD_INTERVAL_MS) this.invalidate();
-    if (this.refreshedAt === null) this.loadedAt = startedAt;
-    this.heartbeats = heartbeats.docs.map((snapshot) => snapshot.data());
-    this.heartbeatUpdateTime = updateTime;
-
-    // Streaming releases each snapshot at once; it takes several times the memory of its data.
-    for await (const snapshot of this.createRefreshQuery().stream()) {
-      this.setAccount(
-        toVersionedDocument(snapshot as unknown as QueryDocumentSnapshot<TradingAccount>),
-      );
-    }
-    this.refreshedAt = startedAt;
+    const { firestore, clock } = this.services;
+    // Accounts are read last, so that none is older than its heartbeat or its revision.
+    await this.readHeartbeats();
+    this.revisions = await listAccountRevisions(firestore, this.shard);
+    if (this.loadedAt === null || clock.now() - this.loadedAt >= RELOAD_INTERVAL_MS)
+      await this.loadAllAccounts();
+    else await this.loadRevisedAccounts();
   }
 
   /** Call only after every batch of the tick has committed. */
   async writeHeartbeat(polledAt: EpochMs): Promise<void> {
+    const { firestore } = this.services;
     const heartbeat = this.createHeartbeat(polledAt);
-    const reference = getCollection(this.services.firestore, 'syncShards').doc(
-      String(this.shard.index),
-    );
-    const lastUpdateTime = this.heartbeatUpdateTime;
+    const reference = getCollection(firestore, 'syncShards').doc(String(this.shard.index));
+    const lastUpdateTime = this.heartbeatUpdateTimes.get(reference.id);
+    const batch = firestore.batch();
+    if (lastUpdateTime === undefined) batch.create(reference, heartbeat);
+    else batch.update(reference, { ...heartbeat }, { lastUpdateTime });
+    // Another run that has missed these revisions finds this heartbeat and reloads.
+    for (const { ref } of this.revisions) batch.delete(ref);
     try {
-      const result = await (lastUpdateTime === undefined
-        ? reference.create(heartbeat)
-        : reference.update({ ...heartbeat }, { lastUpdateTime }));
-      this.heartbeats = [heartbeat];
-      this.heartbeatUpdateTime = result.writeTime;
+      const [result] = await batch.commit();
+      this.heartbeatUpdateTimes.set(reference.id, result?.writeTime);
     } catch (error) {
       if (!isWriteConflict(error)) throw error;
       // An overlapping run finished a tick meanwhile. Its heartbeat is not overwritten.
@@ -134,18 +129,42 @@ export class ShardCache {
     return {
       firstBucket,
       lastBucket,
+      polledAt,
       syncedAt: Math.min(polledAt, earliestRecordAt ?? polledAt),
       earliestRecordAt: earliestRecordAt ?? 0,
     };
   }
 
-  private createRefreshQuery(): Query<TradingAccount> {
-    const accounts = getCollection(this.services.firestore, 'accounts');
-    if (this.refreshedAt !== null)
-      return accounts.where('revisedAt', '>=', this.refreshedAt - REVISION_OVERLAP_MS);
-    return accounts
+  /** Invalidates the cache if another run has finished a tick for any of the shard's buckets. */
+  private async readHeartbeats(): Promise<void> {
+    const { docs } = await getCollection(this.services.firestore, 'syncShards').get();
+    const updateTimes = new Map(
+      docs
+        .filter((snapshot) => areRangesOverlapping(snapshot.data(), this.shard))
+        .map(({ id, updateTime }) => [id, updateTime]),
+    );
+    if (!isEqual(updateTimes, this.heartbeatUpdateTimes)) this.invalidate();
+    this.heartbeats = docs.map((snapshot) => snapshot.data());
+    this.heartbeatUpdateTimes = updateTimes;
+  }
+
+  private async loadAllAccounts(): Promise<void> {
+    this.invalidate();
+    const accounts = getCollection(this.services.firestore, 'accounts')
       .where('status', 'in', ['active', 'suspended'])
       .where('syncBucket', '>=', this.shard.firstBucket)
       .where('syncBucket', '<=', this.shard.lastBucket);
+    // Streaming releases each snapshot at once; it takes several times the memory of its data.
+    for await (const snapshot of accounts.stream()) {
+      this.setAccount(
+        toVersionedDocument(snapshot as unknown as QueryDocumentSnapshot<TradingAccount>),
+      );
+    }
+    this.loadedAt = this.services.clock.now();
+  }
+
+  private async loadRevisedAccounts(): Promise<void> {
+    const accountIds = uniq(this.revisions.map((revision) => revision.data().accountId));
+    await mapToCompletion(accountIds, CONCURRENT_READS, (id) => this.loadAccount(id));
   }
 }

@@ -21,3 +21,7 @@ export function createShard(index: number, shardCount: number): Shard {
     lastBucket: Math.floor(((index + 1) * SYNC_BUCKET_COUNT) / shardCount) - 1,
   };
 }
+
+export function areRangesOverlapping(left: BucketRange, right: BucketRange): boolean {
+  return left.firstBucket <= right.lastBucket && right.firstBucket <= left.lastBucket;
+}

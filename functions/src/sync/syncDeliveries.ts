@@ -2,7 +2,6 @@ import type { EpochMs } from '@phasecrest/domain';
 import { chunk, partition } from 'es-toolkit';
 import pMap from 'p-map';
 
-import { findDocument } from '../database/documents';
 import { isInvalidWrite, isWriteConflict } from '../database/writeErrors';
 import { getErrorMessage } from '../errorMessage';
 import type { Services } from '../services';
@@ -100,12 +99,8 @@ async function retryDelivery(
   { rawRecord, update }: PlannedDelivery,
   attempt: number,
 ): Promise<void> {
-  const { reference } = update.previous;
-  const document = await findDocument(reference);
-  if (document === null) context.cache.deleteAccount(reference.id);
-  else context.cache.setAccount(document);
-
-  const account = context.cache.getAccount(reference.id);
+  await context.cache.loadAccount(update.account.id);
+  const account = context.cache.getAccount(update.account.id);
   if (account !== undefined) await syncDeliveries(context, [{ account, rawRecord }], attempt);
 }
 

@@ -98,7 +98,7 @@ export interface TradingAccount extends AccountState, SyncProgress {
   /** Fixed hash bucket in `[0, SYNC_BUCKET_COUNT)` that assigns the account to a shard. */
   syncBucket: number;
   createdAt: EpochMs;
-  /** Time of the last write outside the sync. A running sync rereads the accounts revised since its last tick. */
+  /** Time of the last write outside the sync. */
   revisedAt: EpochMs;
 }
 

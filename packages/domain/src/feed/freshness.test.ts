@@ -8,7 +8,13 @@ const account: FreshnessInputs = {
   feedIssue: null,
   lastSyncAt: 1000,
 };
-const heartbeat = { firstBucket: 512, lastBucket: 1023, syncedAt: 9000, earliestRecordAt: 9000 };
+const heartbeat = {
+  firstBucket: 512,
+  lastBucket: 1023,
+  polledAt: 9000,
+  syncedAt: 9000,
+  earliestRecordAt: 9000,
+};
 
 test('the shard heartbeat dates an unchanged account', () => {
   expect(getDataUpdatedAt(account, [heartbeat])).toBe(9000);

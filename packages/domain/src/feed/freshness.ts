@@ -12,6 +12,8 @@ export interface BucketRange {
 
 /** `syncShards/{shardIndex}`; applies to every synced account in its range that has no `feedIssue`. */
 export interface ShardHeartbeat extends BucketRange {
+  /** Differs between ticks, so that each one changes the document's version. */
+  polledAt: EpochMs;
   syncedAt: EpochMs;
   /** The earliest `serverTime` among the records that the tick confirmed. */
   earliestRecordAt: EpochMs;
