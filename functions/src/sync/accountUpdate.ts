@@ -17,7 +17,7 @@ import {
 import { deepEqual } from 'fast-equals';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { loadPhaseRecord } from './loadPhaseRecord';
+import { loadPerformance } from './loadPerformance';
 import type { AccountDocument } from './ShardCache';
 import { addToTicketChecksum } from './storedEntries';
 import { getAccountCollection } from '../database/collections';
@@ -30,7 +30,7 @@ export interface AccountUpdate {
   closedTrades: ClosedTrade[];
   balanceOperations: BalanceOperation[];
   equityPoints: EquityPoint[];
-  /** Null if no trade closed. */
+  /** Null if no trade closed. `byDay` may lack the days on which none of `closedTrades` closed. */
   performance: Performance | null;
   feedError: { kind: FeedIssue; cause: string } | null;
 }
@@ -79,7 +79,8 @@ async function calculatePerformance(
   account: TradingAccount,
   newTrades: ClosedTrade[],
 ): Promise<Performance> {
-  const { performance } = await loadPhaseRecord(firestore, account);
+  const closeDays = newTrades.map(({ closeDay }) => closeDay);
+  const performance = await loadPerformance(firestore, account, closeDays);
   if (!hasLateTrade(performance, newTrades)) return addClosedTrades(performance, newTrades);
 
   const storedTrades = await getAccountCollection(firestore, account.id, 'trades')

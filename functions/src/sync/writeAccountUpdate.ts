@@ -48,10 +48,8 @@ function writePhaseRecord(
     changes.finalFigures = { balanceCents, equityCents, tradingDays };
   }
   if (Object.keys(changes).length === 0) return;
-  batch.update(
-    getAccountCollection(firestore, account.id, 'phaseRecords').doc(account.phase),
-    changes,
-  );
+  const reference = getAccountCollection(firestore, account.id, 'phaseRecords').doc(account.phase);
+  batch.set(reference, changes, { merge: true });
 }
 
 /** Unique within the account. `breachCount` separates the events before and after a reinstatement. */

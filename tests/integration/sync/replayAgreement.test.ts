@@ -128,6 +128,19 @@ test('repeated and late trades give the replay’s statistics', async ({ testCon
   expect(stored).toEqual(replayed);
 });
 
+test('a trade adds to its day’s result and keeps the other days', async ({ testContext }) => {
+  const { stored } = await syncAndReplay(testContext, [
+    createRecord(createServerTime(1), { trades: [createClosedTrade(1, 1, 20)] }),
+    createRecord(createServerTime(2), { trades: [createClosedTrade(2, 2, -5)] }),
+    createRecord(createServerTime(3), { trades: [createClosedTrade(3, 2, 30)] }),
+  ]);
+
+  expect(stored.performance.byDay).toMatchObject({
+    '2027-03-01': { tradeCount: 1, netProfitCents: 2000 },
+    '2027-03-02': { tradeCount: 2, netProfitCents: 2500 },
+  });
+});
+
 test.for(fc.sample(feedArbitrary, { seed: 77, numRuns: 8 }).map((feed) => ({ feed })))(
   'generated feed %#, repeated and with full history, gives the replay’s result',
   async ({ feed }, { testContext }) => {

@@ -29,7 +29,8 @@ export interface PhaseFigures extends DayStart {
   equityCents: number;
   highWatermarkCents: number;
   tradingDays: number;
-  tradingDates: ServerDay[];
+  /** Sorted and space-separated. As an array, a year of dates would triple the time to load a shard. */
+  tradingDates: string;
   openTrades: OpenTrade[];
   /** `serverTime` of the last applied record. Null, like the next two fields, before the first. */
   lastRecordAt: EpochMs | null;
@@ -112,7 +113,7 @@ export function createPhaseFigures(startBalanceCents: number): PhaseFigures {
     dayStartAdjustmentCents: 0,
     highWatermarkCents: startBalanceCents,
     tradingDays: 0,
-    tradingDates: [],
+    tradingDates: '',
     openTrades: [],
     lastRecordAt: null,
     serverDay: null,

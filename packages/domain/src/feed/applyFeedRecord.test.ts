@@ -53,11 +53,22 @@ describe('trading days', () => {
     expect(replayFeed([createRecord(createServerTime(1), { trades })]).account.tradingDays).toBe(1);
   });
 
+  test('a late trade adds its earlier day', () => {
+    const records = [
+      createRecord(createServerTime(2), { trades: [createClosedTrade(2, 2, 0)] }),
+      createRecord(createServerTime(3), { trades: [createClosedTrade(1, 1, 0)] }),
+    ];
+    expect(replayFeed(records).account).toMatchObject({
+      tradingDates: '2027-03-01 2027-03-02',
+      tradingDays: 2,
+    });
+  });
+
   test('a UTC open time counts on the server’s day', () => {
     const trades = [createOpenTrade(1, 1, 0, { openTime: '2027-03-01T22:30:00Z' })];
-    expect(
-      replayFeed([createRecord(createServerTime(2), { trades })]).account.tradingDates,
-    ).toEqual(['2027-03-02']);
+    expect(replayFeed([createRecord(createServerTime(2), { trades })]).account.tradingDates).toBe(
+      '2027-03-02',
+    );
   });
 
   test('a trade keeps its day when the offset changes while it is open', () => {
@@ -70,7 +81,7 @@ describe('trading days', () => {
         trades: [createClosedTrade(1, 29, 0, { openTime })],
       }),
     ];
-    expect(replayFeed(records).account.tradingDates).toEqual(['2027-03-26']);
+    expect(replayFeed(records).account.tradingDates).toBe('2027-03-26');
   });
 });
 

@@ -32,7 +32,8 @@ export interface Performance {
   lastTrade: TradeSortKey | null;
   bySymbol: GroupResult[];
   bySide: GroupResult<TradeSide>[];
-  byDay: GroupResult<ServerDay>[];
+  /** Keyed, so that the sync can read and write one day of a long history. */
+  byDay: Record<ServerDay, GroupResult<ServerDay>>;
 }
 
 /** MT5 stores volumes with eight decimals. */
@@ -55,22 +56,30 @@ export function createPerformance(): Performance {
     lastTrade: null,
     bySymbol: [],
     bySide: [],
-    byDay: [],
+    byDay: {},
   };
 }
 
 function addToGroup<Key extends string>(
+  group: GroupResult<Key> | undefined,
+  key: Key,
+  netProfitCents: number,
+): GroupResult<Key> {
+  return {
+    key,
+    tradeCount: (group?.tradeCount ?? 0) + 1,
+    winCount: (group?.winCount ?? 0) + (netProfitCents > 0 ? 1 : 0),
+    netProfitCents: (group?.netProfitCents ?? 0) + netProfitCents,
+  };
+}
+
+function addToGroupList<Key extends string>(
   groups: GroupResult<Key>[],
   key: Key,
   netProfitCents: number,
 ): GroupResult<Key>[] {
   const previous = groups.find((group) => group.key === key);
-  const updated = {
-    key,
-    tradeCount: (previous?.tradeCount ?? 0) + 1,
-    winCount: (previous?.winCount ?? 0) + (netProfitCents > 0 ? 1 : 0),
-    netProfitCents: (previous?.netProfitCents ?? 0) + netProfitCents,
-  };
+  const updated = addToGroup(previous, key, netProfitCents);
   return previous
     ? groups.map((group) => (group === previous ? updated : group))
     : [...groups, updated];
@@ -96,9 +105,12 @@ function addClosedTrade(totals: Performance, trade: ClosedTrade): Performance {
     longestWinStreak: Math.max(totals.longestWinStreak, currentWinStreak),
     longestLossStreak: Math.max(totals.longestLossStreak, currentLossStreak),
     lastTrade: { closeTime: trade.closeTime, ticket: trade.ticket },
-    bySymbol: addToGroup(totals.bySymbol, trade.symbol, netProfitCents),
-    bySide: addToGroup(totals.bySide, trade.side, netProfitCents),
-    byDay: addToGroup(totals.byDay, trade.closeDay, netProfitCents),
+    bySymbol: addToGroupList(totals.bySymbol, trade.symbol, netProfitCents),
+    bySide: addToGroupList(totals.bySide, trade.side, netProfitCents),
+    byDay: {
+      ...totals.byDay,
+      [trade.closeDay]: addToGroup(totals.byDay[trade.closeDay], trade.closeDay, netProfitCents),
+    },
   };
 }
 

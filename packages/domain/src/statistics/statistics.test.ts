@@ -92,8 +92,8 @@ test('results are grouped by close day', () => {
     createClosedTrade(2, 1, -2),
     createClosedTrade(3, 2, 1),
   ];
-  expect(getPerformance(trades).byDay).toEqual([
-    { key: '2027-03-01', tradeCount: 2, winCount: 1, netProfitCents: 500 },
-    { key: '2027-03-02', tradeCount: 1, winCount: 1, netProfitCents: 100 },
-  ]);
+  expect(getPerformance(trades).byDay).toEqual({
+    '2027-03-01': { key: '2027-03-01', tradeCount: 2, winCount: 1, netProfitCents: 500 },
+    '2027-03-02': { key: '2027-03-02', tradeCount: 1, winCount: 1, netProfitCents: 100 },
+  });
 });

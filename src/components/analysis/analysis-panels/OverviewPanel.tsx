@@ -19,7 +19,7 @@ export function OverviewPanel({ phaseRecord }: { phaseRecord: PhaseRecord }): Re
       <WinRateCard statistics={statistics} />
       <WinLossCard statistics={statistics} />
       <ProfitCalendar
-        dayResults={phaseRecord.performance.byDay}
+        dayResults={Object.values(phaseRecord.performance.byDay)}
         onSelectDay={(day) => setDaySheet({ day, isVisible: true })}
       />
       <AppText variant="caption" color="muted">

@@ -23,7 +23,7 @@ export function DayTradesSheet({
   ...sheetProps
 }: DayTradesSheetProps): ReactElement {
   const getTradeCountLabel = useTradeCountLabel();
-  const totalRows = phaseRecord.performance.byDay
+  const totalRows = Object.values(phaseRecord.performance.byDay)
     .filter(({ key }) => key === day)
     .map(({ tradeCount, netProfitCents }) => ({
       label: getTradeCountLabel(tradeCount),
