@@ -62,11 +62,9 @@ export class ShardCache {
       return;
     }
     const heartbeat = findAccountHeartbeat(account, this.heartbeats);
-    const data =
-      heartbeat !== null && heartbeat.earliestRecordAt > (account.lastRecordAt ?? 0)
-        ? { ...account, lastRecordAt: heartbeat.earliestRecordAt, lastSyncAt: heartbeat.syncedAt }
-        : account;
-    this.accountsById.set(account.id, { ...document, data });
+    if (heartbeat !== null && heartbeat.earliestRecordAt > (account.lastRecordAt ?? 0))
+      this.advanceRecordTime(document, heartbeat.earliestRecordAt, heartbeat.syncedAt);
+    this.accountsById.set(account.id, document);
   }
 
   /** Notes a repeated record. It updates the entry in place, because copying would dominate the tick. */
@@ -92,8 +90,12 @@ export class ShardCache {
   async refresh(): Promise<void> {
     const { firestore, clock } = this.services;
     // Accounts are read last, so that none is older than its heartbeat or its revision.
-    await this.readHeartbeats();
-    this.revisions = await listAccountRevisions(firestore, this.shard);
+    const [heartbeats, revisions] = await Promise.all([
+      getCollection(firestore, 'syncShards').get(),
+      listAccountRevisions(firestore, this.shard),
+    ]);
+    this.setHeartbeats(heartbeats.docs);
+    this.revisions = revisions;
     if (this.loadedAt === null || clock.now() - this.loadedAt >= RELOAD_INTERVAL_MS)
       await this.loadAllAccounts();
     else await this.loadRevisedAccounts();
@@ -136,15 +138,14 @@ export class ShardCache {
   }
 
   /** Invalidates the cache if another run has finished a tick for any of the shard's buckets. */
-  private async readHeartbeats(): Promise<void> {
-    const { docs } = await getCollection(this.services.firestore, 'syncShards').get();
+  private setHeartbeats(snapshots: QueryDocumentSnapshot<ShardHeartbeat>[]): void {
     const updateTimes = new Map(
-      docs
+      snapshots
         .filter((snapshot) => areRangesOverlapping(snapshot.data(), this.shard))
         .map(({ id, updateTime }) => [id, updateTime]),
     );
     if (!isEqual(updateTimes, this.heartbeatUpdateTimes)) this.invalidate();
-    this.heartbeats = docs.map((snapshot) => snapshot.data());
+    this.heartbeats = snapshots.map((snapshot) => snapshot.data());
     this.heartbeatUpdateTimes = updateTimes;
   }
 
