@@ -11,10 +11,11 @@ import {
 import type { StackContext } from '../../tests/support/stackContext';
 import { listSeriousViolations } from '../support/accessibility';
 import { test } from '../support/fixtures';
+import { waitForDebit } from '../support/waitForDebit';
 
 async function createDebitedPayout(stack: StackContext) {
   const payoutId = await requestPayout(stack, await createPayableAccount(stack));
-  await expect.poll(() => getPayout(stack, payoutId)).toMatchObject({ debitStatus: 'confirmed' });
+  await waitForDebit(stack, payoutId);
   return payoutId;
 }
 
@@ -61,6 +62,21 @@ test('a takeover lets the operator mark the payout as paid', async ({ stack, pay
   expect(await getPayout(stack, payoutId)).toMatchObject({ status: 'paid' });
 });
 
+test('a transfer whose audit entry is missing can be taken over', async ({
+  stack,
+  payoutsPage,
+}) => {
+  const payoutId = await createApprovedPayout(stack, await stack.createOperator());
+  const { assignmentEntryId } = await getPayout(stack, payoutId);
+  await stack.firestore.doc(`auditLog/${assignmentEntryId}`).delete();
+  await payoutsPage.openPayout(payoutId);
+
+  await payoutsPage.getButton('Take over').click();
+  await payoutsPage.submitTakeoverDialog();
+
+  await expect(payoutsPage.getButton('Mark as paid')).toBeVisible();
+});
+
 test('the takeover dialog has accessible errors for its reason and transfer check', async ({
   stack,
   page,
@@ -99,7 +115,7 @@ test("a takeover reaches the previous assignee's page without polling", async ({
   await expect(payoutsPage.transferButtons).toHaveCount(0);
 });
 
-test("the assignee's page has no transfer actions while it is offline", async ({
+test("the assignee's page blocks the transfer while it is offline", async ({
   stack,
   context,
   operator,
@@ -110,6 +126,7 @@ test("the assignee's page has no transfer actions while it is offline", async ({
 
   await context.setOffline(true);
   await expect(payoutsPage.transferButtons).toHaveCount(0);
+  await expect(payoutsPage.getCard('Destination')).toContainText("Don't send");
 
   await context.setOffline(false);
   await expect(payoutsPage.getButton('Copy IBAN')).toBeVisible();

@@ -3,13 +3,9 @@ import { expect } from '@playwright/test';
 import { BANK_DESTINATION } from '../../packages/domain/src/testing/destinationFixtures';
 import { breachAccount } from '../../tests/support/breachFixtures';
 import { createPayableAccount, getPayout, requestPayout } from '../../tests/support/payoutFixtures';
-import type { StackContext } from '../../tests/support/stackContext';
 import { test } from '../support/fixtures';
 import { TraderDevice } from '../support/TraderDevice';
-
-async function waitForDebit(stack: StackContext, payoutId: string) {
-  await expect.poll(() => getPayout(stack, payoutId)).toMatchObject({ debitStatus: 'confirmed' });
-}
+import { waitForDebit } from '../support/waitForDebit';
 
 test('an approved and paid payout reaches the trader with its reference', async ({
   stack,

@@ -57,7 +57,7 @@ export async function takeOverPayout(
   const { assignmentEntryId } = await getPayout(context, payoutId);
   return context.callAs(operator, 'takeOverPayout', {
     payoutId,
-    expectedAssignmentEntryId: assignmentEntryId ?? 'unassigned',
+    expectedAssignmentEntryId: assignmentEntryId,
     reason: 'The assignee is on leave.',
     isTransferChecked: true,
     ...overrides,

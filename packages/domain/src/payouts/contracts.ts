@@ -47,7 +47,7 @@ export const payoutContracts = {
     request: z.object({
       payoutId: idSchema,
       /** The payout's `assignmentEntryId` when the caller checked the transfer. */
-      expectedAssignmentEntryId: idSchema,
+      expectedAssignmentEntryId: idSchema.nullable(),
       reason: reasonSchema,
       /** The caller has looked up whether the current assignee has sent the transfer. */
       isTransferChecked: z.literal(true),

@@ -7,15 +7,27 @@ import { usePayoutAssignment } from '../../../hooks/payoutQueries';
 import { Notice } from '../../ui/notice/Notice';
 import { QueryView } from '../../ui/query-view/QueryView';
 
-export function AssigneeNotice({ payout }: { payout: Payout }): ReactElement {
+interface AssigneeNoticeProps {
+  payout: Payout;
+  canSendTransfer: boolean;
+}
+
+export function AssigneeNotice({ payout, canSendTransfer }: AssigneeNoticeProps): ReactElement {
   const { t } = useTranslation('payouts', { keyPrefix: 'assignee' });
   const { entryQuery, isAssignee } = usePayoutAssignment(payout);
-  const assignee = isAssignee ? 'self' : 'other';
+  if (isAssignee && !canSendTransfer) {
+    return <Notice tone="warning" title={t('outdated.title')} message={t('outdated.message')} />;
+  }
 
   return (
     <QueryView query={entryQuery} skeletonHeight={66}>
       {(entry) => {
-        if (entry === null) return null;
+        if (entry === null) {
+          return (
+            <Notice tone="warning" title={t('unknown.title')} message={t('unknown.message')} />
+          );
+        }
+        const assignee = isAssignee ? 'self' : 'other';
         const cause = entry.action === 'takeOverPayout' ? 'takeover' : 'approval';
         return (
           <Notice

@@ -28,7 +28,7 @@ export function DestinationCard({ payout, canSendTransfer }: DestinationCardProp
       accessory={destination && <Badge tone="accent" label={t(`method.${destination.kind}`)} />}
     >
       {status === 'approved' ? (
-        <AssigneeNotice payout={payout} />
+        <AssigneeNotice payout={payout} canSendTransfer={canSendTransfer} />
       ) : (
         <Text variant="secondary">{t(`transfer.${status}`)}</Text>
       )}

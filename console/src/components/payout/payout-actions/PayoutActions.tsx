@@ -4,13 +4,14 @@ import {
   type Payout,
   type TradingAccount,
 } from '@phasecrest/domain';
-import { BanknoteArrowUp, Check, X } from 'lucide-react';
+import { BanknoteArrowUp, Check, UserCheck, X } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MarkPaidDialog } from './MarkPaidDialog';
 import { RejectPayoutDialog } from './RejectPayoutDialog';
-import { TakeOverButton } from './TakeOverButton';
+import { TakeOverDialog } from './TakeOverDialog';
+import { usePayoutAssignment } from '../../../hooks/payoutQueries';
 import { useCallable } from '../../../hooks/useCallable';
 import { TraderName } from '../../trader/trader-name/TraderName';
 import { ConfirmationDialog } from '../../ui/dialog/ConfirmationDialog';
@@ -33,6 +34,7 @@ export function PayoutActions({
 }: PayoutActionsProps): ReactElement {
   const { t } = useTranslation(['payouts', 'common']);
   const approvePayout = useCallable('approvePayout');
+  const { entryQuery, isAssignee } = usePayoutAssignment(payout);
   const destinationRows = useDestinationRows(payout, canSendTransfer);
   const rows = [
     { label: t('common:columns.amount'), value: <MoneyText cents={payout.amountCents} /> },
@@ -81,7 +83,14 @@ export function PayoutActions({
       >
         {(closeDialog) => <MarkPaidDialog payoutId={payout.id} rows={rows} onClose={closeDialog} />}
       </DialogButton>
-      <TakeOverButton payout={payout} rows={rows} />
+      <DialogButton
+        variant="secondary"
+        icon={UserCheck}
+        label={t('takeOver.action')}
+        isAvailable={payout.status === 'approved' && entryQuery.isSuccess && !isAssignee}
+      >
+        {(closeDialog) => <TakeOverDialog payout={payout} rows={rows} onClose={closeDialog} />}
+      </DialogButton>
     </>
   );
 }

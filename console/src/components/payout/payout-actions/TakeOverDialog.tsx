@@ -1,8 +1,9 @@
-import { reasonSchema, type AuditEntry } from '@phasecrest/domain';
-import type { ReactElement } from 'react';
+import { reasonSchema, type Payout } from '@phasecrest/domain';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { usePayoutAssignment } from '../../../hooks/payoutQueries';
 import { useCallable } from '../../../hooks/useCallable';
 import { FormDialog, type DialogProps } from '../../ui/dialog/FormDialog';
 import { useDialogForm } from '../../ui/dialog/useDialogForm';
@@ -15,24 +16,25 @@ const takeoverFormSchema = z.object({
 });
 
 interface TakeOverDialogProps extends Pick<DialogProps, 'rows' | 'onClose'> {
-  payoutId: string;
-  assignmentEntry: AuditEntry;
+  payout: Payout;
 }
 
-export function TakeOverDialog({
-  payoutId,
-  assignmentEntry,
-  rows,
-  onClose,
-}: TakeOverDialogProps): ReactElement {
+export function TakeOverDialog({ payout, rows, onClose }: TakeOverDialogProps): ReactElement {
   const { t } = useTranslation(['payouts', 'common']);
   const takeOverPayout = useCallable('takeOverPayout');
+  // Keeps the assignment that the operator checks, so that the server refuses after another takeover.
+  const [initialPayout] = useState(payout);
+  const assignmentEntry = usePayoutAssignment(initialPayout).entryQuery.data;
   const form = useDialogForm({
     schema: takeoverFormSchema,
     initialValues: { reason: '', isTransferChecked: false },
     successMessage: t('takeOver.succeeded'),
     onSubmit: (values) =>
-      takeOverPayout({ payoutId, expectedAssignmentEntryId: assignmentEntry.id, ...values }),
+      takeOverPayout({
+        payoutId: payout.id,
+        expectedAssignmentEntryId: initialPayout.assignmentEntryId,
+        ...values,
+      }),
     onClose,
   });
 
@@ -40,7 +42,9 @@ export function TakeOverDialog({
     <FormDialog
       form={form}
       title={t('takeOver.title')}
-      message={t('takeOver.message', { email: assignmentEntry.operatorEmail })}
+      message={t('takeOver.message', {
+        assignee: assignmentEntry?.operatorEmail ?? t('assignee.unknown.name'),
+      })}
       rows={rows}
       confirmLabel={t('takeOver.confirm')}
       onClose={onClose}

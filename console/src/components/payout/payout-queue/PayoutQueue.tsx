@@ -37,7 +37,12 @@ function AssigneeCell({ payout }: { payout: Payout }): ReactElement {
   const { t } = useTranslation('payouts');
   const { entryQuery, isAssignee } = usePayoutAssignment(payout);
   if (isAssignee) return <Badge tone="accent" label={t('assignee.self.name')} />;
-  return <Text variant="caption">{entryQuery.data?.operatorEmail}</Text>;
+  const entry = entryQuery.data;
+  return (
+    <Text variant="caption">
+      {entry === null ? t('assignee.unknown.name') : entry?.operatorEmail}
+    </Text>
+  );
 }
 
 export function PayoutQueue({ status }: { status: PayoutStatus }): ReactElement {
