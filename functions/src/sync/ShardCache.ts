@@ -13,13 +13,19 @@ import { getCollection } from '../database/collections';
 import { findDocument, toVersionedDocument, type VersionedDocument } from '../database/documents';
 import { isWriteConflict } from '../database/writeErrors';
 import type { Services } from '../services';
-import { listAccountRevisions, type AccountRevision } from './accountRevisions';
+import {
+  enqueueAccountRevision,
+  listAccountRevisions,
+  type AccountRevision,
+} from './accountRevisions';
 import { mapToCompletion } from './mapToCompletion';
 import { areRangesOverlapping, type Shard } from './sharding';
 
 export interface AccountDocument extends VersionedDocument<TradingAccount> {
   /** Of the record that produced `data`. Absent after a read from Firestore or a feed issue. */
   recordFingerprint?: string;
+  /** Set after a write conflict, whose cause can be a stored trade that repeats with a later `closeTime`. */
+  shouldVerifyNewTickets?: boolean;
 }
 
 /** Bounds how long a write that enqueued no revision stays unnoticed. */
@@ -35,7 +41,7 @@ function hasLiveLogin({ status, suspension }: TradingAccount): boolean {
 export class ShardCache {
   private readonly accountsById = new Map<string, AccountDocument>();
   private heartbeats: ShardHeartbeat[] = [];
-  /** By document id, for the heartbeats whose buckets overlap the shard's. */
+  /** By document id, for the shard's own heartbeat and those whose buckets overlap the shard's. */
   private heartbeatUpdateTimes = new Map<string, Timestamp | undefined>();
   /** Read by the last `refresh`, and deleted with the next heartbeat. */
   private revisions: QueryDocumentSnapshot<AccountRevision>[] = [];
@@ -54,17 +60,11 @@ export class ShardCache {
     return this.accountsById.get(accountId);
   }
 
-  /** An unchanged account is not written, so the heartbeat supplies the time of its last record. */
   setAccount(document: AccountDocument): void {
     const account = document.data;
-    if (!hasLiveLogin(account) || !containsBucket(this.shard, account.syncBucket)) {
-      this.accountsById.delete(account.id);
-      return;
-    }
-    const heartbeat = findAccountHeartbeat(account, this.heartbeats);
-    if (heartbeat !== null && heartbeat.earliestRecordAt > (account.lastRecordAt ?? 0))
-      this.advanceRecordTime(document, heartbeat.earliestRecordAt, heartbeat.syncedAt);
-    this.accountsById.set(account.id, document);
+    if (hasLiveLogin(account) && containsBucket(this.shard, account.syncBucket))
+      this.accountsById.set(account.id, document);
+    else this.accountsById.delete(account.id);
   }
 
   /** Notes a repeated record. It updates the entry in place, because copying would dominate the tick. */
@@ -78,7 +78,7 @@ export class ShardCache {
     const accounts = getCollection(this.services.firestore, 'accounts');
     const document = await findDocument(accounts.doc(accountId));
     if (document === null) this.accountsById.delete(accountId);
-    else this.setAccount(document);
+    else this.setLoadedAccount(document);
   }
 
   /** Makes the next `refresh` load the whole shard. */
@@ -117,9 +117,20 @@ export class ShardCache {
       this.heartbeatUpdateTimes.set(reference.id, result?.writeTime);
     } catch (error) {
       if (!isWriteConflict(error)) throw error;
-      // An overlapping run finished a tick meanwhile. Its heartbeat is not overwritten.
+      // An overlapping run finished a tick meanwhile. Its heartbeat is not overwritten, so only
+      // revisions can tell that run about this tick's writes.
+      await this.enqueueRevisionsSince(lastUpdateTime?.toMillis() ?? 0);
       this.invalidate();
     }
+  }
+
+  private async enqueueRevisionsSince(startAt: EpochMs): Promise<void> {
+    const { firestore } = this.services;
+    const batch = firestore.batch();
+    for (const { data, updateTime } of this.getAccounts()) {
+      if (updateTime.toMillis() >= startAt) enqueueAccountRevision(firestore, batch, data);
+    }
+    await batch.commit();
   }
 
   private createHeartbeat(polledAt: EpochMs): ShardHeartbeat {
@@ -141,12 +152,25 @@ export class ShardCache {
   private setHeartbeats(snapshots: QueryDocumentSnapshot<ShardHeartbeat>[]): void {
     const updateTimes = new Map(
       snapshots
-        .filter((snapshot) => areRangesOverlapping(snapshot.data(), this.shard))
+        // After the shard count changes, the shard's own document can still hold other buckets.
+        .filter(
+          (snapshot) =>
+            snapshot.id === String(this.shard.index) ||
+            areRangesOverlapping(snapshot.data(), this.shard),
+        )
         .map(({ id, updateTime }) => [id, updateTime]),
     );
     if (!isEqual(updateTimes, this.heartbeatUpdateTimes)) this.invalidate();
     this.heartbeats = snapshots.map((snapshot) => snapshot.data());
     this.heartbeatUpdateTimes = updateTimes;
+  }
+
+  /** An unchanged account is not written, so the heartbeat supplies the time of its last record. */
+  private setLoadedAccount(document: AccountDocument): void {
+    const heartbeat = findAccountHeartbeat(document.data, this.heartbeats);
+    if (heartbeat !== null && heartbeat.earliestRecordAt > (document.data.lastRecordAt ?? 0))
+      this.advanceRecordTime(document, heartbeat.earliestRecordAt, heartbeat.syncedAt);
+    this.setAccount(document);
   }
 
   private async loadAllAccounts(): Promise<void> {
@@ -157,7 +181,7 @@ export class ShardCache {
       .where('syncBucket', '<=', this.shard.lastBucket);
     // Streaming releases each snapshot at once; it takes several times the memory of its data.
     for await (const snapshot of accounts.stream()) {
-      this.setAccount(
+      this.setLoadedAccount(
         toVersionedDocument(snapshot as unknown as QueryDocumentSnapshot<TradingAccount>),
       );
     }

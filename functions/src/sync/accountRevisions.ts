@@ -6,7 +6,7 @@ import type {
   WriteBatch,
 } from 'firebase-admin/firestore';
 
-/** `accountRevisions/{id}`: a write outside the sync that the account's shard has not yet read. */
+/** `accountRevisions/{id}`: a write that the cache of the account's shard may lack. */
 export interface AccountRevision {
   accountId: string;
   syncBucket: number;
@@ -16,7 +16,7 @@ function getAccountRevisions(firestore: Firestore): CollectionReference<AccountR
   return firestore.collection('accountRevisions') as CollectionReference<AccountRevision>;
 }
 
-/** Makes the next tick reread the account. `batch` must be the one that writes the account. */
+/** Makes the next tick reread the account. `batch` must not commit before the account's write. */
 export function enqueueAccountRevision(
   firestore: Firestore,
   batch: WriteBatch,

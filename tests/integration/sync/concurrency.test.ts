@@ -45,6 +45,20 @@ describe('overlapping ticks', () => {
 
     expect((await testContext.getAccount(id)).equityCents).toBe(990_000);
   });
+
+  test('a run notices the writes of another one whose heartbeat it has preempted', async ({
+    testContext,
+  }) => {
+    const { id, login } = await testContext.createAccount();
+    const runNextTick = createTickRunner(testContext);
+    await testContext.mt5.serveRawRecords(login, []);
+    await runSyncRacing(testContext, runNextTick);
+    expect((await testContext.getAccount(id)).feedIssue).toBe('missing');
+
+    await runNextTick();
+
+    expect((await testContext.getAccount(id)).feedIssue).toBeNull();
+  });
 });
 
 describe('a suspension during a tick', () => {

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { expect, onTestFinished } from 'vitest';
+import { describe, expect, onTestFinished } from 'vitest';
 
 import { createTickRunner, getPhaseRecord, getUpdatedAt } from './syncFixtures';
 import { formatServerTime } from '../../../dev/fakes/mt5/fakeTrade';
@@ -8,7 +8,7 @@ import { createRecord } from '../../../packages/domain/src/testing/feedFixtures'
 import { createBulkAccounts } from '../../support/bulkAccounts';
 import { test } from '../../support/integrationTest';
 import { listDocuments } from '../../support/storedDocuments';
-import { createTestContext } from '../../support/testContext';
+import { createTestContext, type TestContext } from '../../support/testContext';
 
 test.for(['timeout', 'http_500', 'malformed_json'] as const)(
   'the tick after a gateway %s imports the trade that closed meanwhile',
@@ -179,4 +179,41 @@ test('a lagging record is dated by its own time', async ({ testContext }) => {
   await testContext.runSync();
 
   expect(await getUpdatedAt(testContext, id)).toBe(recordedAt);
+});
+
+describe('after a tick that confirmed only other accounts', () => {
+  async function omitOneRecord(testContext: TestContext) {
+    await testContext.createAccount();
+    const { id, login } = await testContext.createAccount();
+    const syncedAt = testContext.clock.now();
+    const runNextTick = createTickRunner(testContext);
+    await testContext.mt5.serveRawRecords(login, []);
+    await runNextTick();
+    return { id, login, syncedAt, runNextTick };
+  }
+
+  test('a repetition of the last record does not advance the update time', async ({
+    testContext,
+  }) => {
+    const { id, login, syncedAt, runNextTick } = await omitOneRecord(testContext);
+    await testContext.mt5.serveRawRecords(login, [
+      createRecord(formatServerTime(syncedAt), { login }),
+    ]);
+
+    await runNextTick();
+
+    expect(await getUpdatedAt(testContext, id)).toBe(syncedAt);
+  });
+
+  test('a breach in a delayed record is not missed', async ({ testContext }) => {
+    const { id, login, syncedAt, runNextTick } = await omitOneRecord(testContext);
+    await testContext.mt5.serveRawRecords(login, [
+      createRecord(formatServerTime(syncedAt + 1000), { login, equity: 9900 }),
+      createRecord(formatServerTime(syncedAt + 2000), { login, equity: 9400 }),
+    ]);
+
+    await runNextTick();
+
+    expect((await testContext.getAccount(id)).status).toBe('failed');
+  });
 });

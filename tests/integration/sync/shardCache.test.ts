@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@phasecrest/domain';
+import { range } from 'es-toolkit';
 import { describe, expect } from 'vitest';
 
 import { createTickRunner, getUpdatedAt, runSyncRacing } from './syncFixtures';
@@ -6,6 +7,7 @@ import { createShard } from '../../../functions/src/sync/sharding';
 import { createBulkAccounts } from '../../support/bulkAccounts';
 import { countOperations } from '../../support/countOperations';
 import { test } from '../../support/integrationTest';
+import { listDocuments } from '../../support/storedDocuments';
 import type { TestContext } from '../../support/testContext';
 
 /** Returns the id of an active account that no tick has read. */
@@ -77,4 +79,15 @@ test('a running sync reloads its shard after ten minutes', async ({ testContext 
   await runNextTick();
 
   expect(await getUpdatedAt(testContext, unrevisedAccount.id)).toBe(testContext.clock.now());
+});
+
+test('every shard writes its heartbeat after the shard count rises from two to four', async ({
+  testContext,
+}) => {
+  for (const index of range(2)) await createTickRunner(testContext, createShard(index, 2))();
+
+  for (const index of range(4)) await createTickRunner(testContext, createShard(index, 4))();
+
+  const heartbeats = await listDocuments(testContext, 'syncShards');
+  expect(heartbeats.map(({ firstBucket }) => firstBucket)).toEqual([0, 256, 512, 768]);
 });
