@@ -72,7 +72,7 @@ export async function planAccountUpdate(
   if (parsed.record === null)
     return createFeedIssueUpdate(previous, { kind: 'rejected', cause: parsed.rejectionReason });
 
-  const record = await dropStoredEntries(firestore, previous.data, parsed.record);
+  const record = await dropStoredEntries(firestore, previous, parsed.record);
   const result = applyRecord(previous.data, record);
   switch (result.outcome) {
     case 'rejected':

@@ -7,6 +7,7 @@ import {
 import { sumBy, uniq } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 
+import type { AccountDocument } from './ShardCache';
 import { hashToUint32 } from './sharding';
 import { getAccountCollection } from '../database/collections';
 
@@ -37,12 +38,12 @@ async function filterStoredIds(
 }
 
 /**
- * Reads only the tickets that can be stored: a trade that closed after the last stored one is new,
- * and a repeated full history matches the checksum.
+ * Reads as few tickets as it can: a repeated full history matches the checksum, and a trade that
+ * closed after the last stored one is taken as new. If it is not, creating its document conflicts.
  */
 async function findStoredTickets(
   firestore: Firestore,
-  account: TradingAccount,
+  { data: account, shouldVerifyNewTickets }: AccountDocument,
   record: FeedRecord,
 ): Promise<string[]> {
   const { lastTradeClosedAt } = account;
@@ -63,27 +64,33 @@ async function findStoredTickets(
         !knownOpenTickets.has(trade.ticket),
     )
     .map(({ ticket }) => ticket);
+  const laterTickets = shouldVerifyNewTickets
+    ? record.trades
+        .filter(({ closeTime }) => closeTime !== null && closeTime > lastTradeClosedAt)
+        .map(({ ticket }) => ticket)
+    : [];
+  const uncertainTickets = [...reopenedTickets, ...laterTickets];
 
   if (addToTicketChecksum(0, earlierTickets) === account.ticketChecksum) {
     return [
       ...earlierTickets,
-      ...(await filterStoredIds(firestore, account, 'trades', reopenedTickets)),
+      ...(await filterStoredIds(firestore, account, 'trades', uncertainTickets)),
     ];
   }
-  return filterStoredIds(firestore, account, 'trades', [...earlierTickets, ...reopenedTickets]);
+  return filterStoredIds(firestore, account, 'trades', [...earlierTickets, ...uncertainTickets]);
 }
 
 /** Returns `record` without the closed trades and balance operations that the phase has stored. */
 export async function dropStoredEntries(
   firestore: Firestore,
-  account: TradingAccount,
+  account: AccountDocument,
   record: FeedRecord,
 ): Promise<FeedRecord> {
   const operationIds = record.balanceOperations.map(({ id }) => id);
   return dropRepeatedEntries(record, {
     closedTickets: new Set(await findStoredTickets(firestore, account, record)),
     balanceOperationIds: new Set(
-      await filterStoredIds(firestore, account, 'balanceOperations', operationIds),
+      await filterStoredIds(firestore, account.data, 'balanceOperations', operationIds),
     ),
   });
 }

@@ -101,7 +101,9 @@ async function retryDelivery(
 ): Promise<void> {
   await context.cache.loadAccount(update.account.id);
   const account = context.cache.getAccount(update.account.id);
-  if (account !== undefined) await syncDeliveries(context, [{ account, rawRecord }], attempt);
+  if (account === undefined) return;
+  const delivery = { account: { shouldVerifyNewTickets: true, ...account }, rawRecord };
+  await syncDeliveries(context, [delivery], attempt);
 }
 
 /** Bisects a failed batch, so that one conflicting or unwritable account does not block the others. */

@@ -128,6 +128,18 @@ test('repeated and late trades give the replay’s statistics', async ({ testCon
   expect(stored).toEqual(replayed);
 });
 
+test('a stored trade that repeats with a later close time counts once', async ({ testContext }) => {
+  const amendedTrade = createClosedTrade(1, 1, 20, { closeTime: createServerTime(1, '11:00:01') });
+
+  const { stored, replayed } = await syncAndReplay(testContext, [
+    createRecord(createServerTime(1), { trades: [createClosedTrade(1, 1, 20)] }),
+    createRecord(createServerTime(2), { trades: [amendedTrade, createClosedTrade(2, 2, -5)] }),
+  ]);
+
+  expect(stored.performance.closedTradeCount).toBe(2);
+  expect(stored).toEqual(replayed);
+});
+
 test('a trade adds to its day’s result and keeps the other days', async ({ testContext }) => {
   const { stored } = await syncAndReplay(testContext, [
     createRecord(createServerTime(1), { trades: [createClosedTrade(1, 1, 20)] }),
@@ -170,3 +182,16 @@ test.for([
   expect(stored.dayStartEquityCents).toBe(1_030_000);
   expect(stored).toEqual(replayed);
 });
+
+test.for(fc.sample(feedArbitrary, { seed: 78, numRuns: 4 }).map((feed) => ({ feed })))(
+  'generated feed %# gives the replay’s result with a warm cache',
+  async ({ feed }, { testContext }) => {
+    const cache = new ShardCache(testContext.services, createShard(0, 1));
+
+    const { stored, replayed } = await syncAndReplay(testContext, feed, () =>
+      runSyncTick(testContext.services, cache),
+    );
+
+    expect(stored).toEqual(replayed);
+  },
+);
