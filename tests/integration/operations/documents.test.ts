@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
 
-import { listAuditEntries, listOutcomes, readDocument, test as operatorTest } from './operatorTest';
+import { listAuditEntries, readDocument, test as operatorTest } from './operatorTest';
+import { listOutcomes } from '../../support/callOutcomes';
 
 const test = operatorTest.extend<{
   publishTerms: (body: string, expectedVersion: number) => Promise<unknown>;

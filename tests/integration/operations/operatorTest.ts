@@ -16,11 +16,3 @@ export async function listAuditEntries({ firestore }: TestHelpers) {
 export async function readDocument({ firestore }: TestHelpers, path: string) {
   return (await firestore.doc(path).get()).data();
 }
-
-/** Returns "accepted" or the refusal's code for each call, sorted. */
-export async function listOutcomes(calls: Promise<unknown>[]) {
-  const results = await Promise.allSettled(calls);
-  return results
-    .map((result) => (result.status === 'fulfilled' ? 'accepted' : result.reason.code))
-    .sort();
-}

@@ -1,7 +1,8 @@
 import { describe, expect } from 'vitest';
 
-import { listAuditEntries, listOutcomes, readDocument, test } from './operatorTest';
+import { listAuditEntries, readDocument, test } from './operatorTest';
 import { getStartingProduct } from '../../../functions/scripts/bootstrap/startingCatalog';
+import { listOutcomes } from '../../support/callOutcomes';
 
 const PRODUCT = getStartingProduct('two_step', 10_000);
 

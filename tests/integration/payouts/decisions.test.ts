@@ -1,21 +1,16 @@
 import { DAY_MS } from '@phasecrest/domain';
 import { describe, expect } from 'vitest';
 
-import { listOperationAmounts, REASON, test as payoutTest, TRANSFER_REFERENCE } from './payoutTest';
+import {
+  listOperationAmounts,
+  REASON,
+  STATUS_CHANGED,
+  test,
+  TRANSFER_REFERENCE,
+} from './payoutTest';
 import { getPayout, requestPayout } from '../../support/payoutFixtures';
 import { listDocuments } from '../../support/storedDocuments';
 import { resumeAccount, suspendAccount } from '../accounts/accountHelpers';
-
-const STATUS_CHANGED = { code: 'payout_status_changed' };
-
-/** Adds a requested payout of 400 whose debit of 500 is confirmed. */
-const test = payoutTest.extend<{ payoutId: string }>({
-  payoutId: async ({ testContext, account }, provideFixture) => {
-    const payoutId = await requestPayout(testContext, account);
-    await testContext.drainOutbox();
-    await provideFixture(payoutId);
-  },
-});
 
 async function listByTarget(testContext, collectionName, payoutId) {
   return (await listDocuments(testContext, collectionName)).filter(
