@@ -53,7 +53,7 @@ export async function planReinstatement(
   const rawRecord = await fetchLatestRecord(services, account.data);
   const update = await planAccountUpdate(
     firestore,
-    account,
+    { ...account, shouldVerifyNewTickets: true },
     rawRecord,
     clock.now(),
     applyReinstatement,

@@ -104,6 +104,20 @@ test('a record with the full history imports each trade once', async ({
   expect((await testContext.getAccount(account.id)).monthlyResult?.netProfitCents).toBe(-47_000);
 });
 
+test('a stored trade that repeats with a later close time is imported once', async ({
+  testContext,
+  account,
+  client,
+}) => {
+  const [storedTrade] = testContext.fakes.mt5Gateway.getAccount(account.login).closedTrades;
+  storedTrade.closeTime = testContext.clock.now();
+  await testContext.mt5.setFeedMode(account.login, 'full_history');
+
+  await client.reinstateAccount();
+
+  expect(await listAccountDocuments(testContext, account.id, 'trades')).toHaveLength(2);
+});
+
 test('sends one push if the breach has a review ticket', async ({
   testContext,
   account,
