@@ -7,7 +7,8 @@ import { savePayoutMethod as storePayoutMethod } from '../../dev/fixtures/payout
 import type { TestUser } from '../../dev/fixtures/users';
 import { BANK_DESTINATION } from '../../packages/domain/src/testing/destinationFixtures';
 import { markNotificationsRead } from '../../src/services/notifications/notifications';
-import { savePayoutMethod } from '../../src/services/payouts/payoutMethods';
+import { deletePayoutMethod, savePayoutMethod } from '../../src/services/payouts/payoutMethods';
+import { updateProfile } from '../../src/services/profile/updateProfile';
 import { notifyUser } from '../support/pushFixtures';
 import { createStackContext } from '../support/stackContext';
 import { storeWriteCounter } from '../support/writeCounterFixtures';
@@ -112,5 +113,34 @@ describe('within the limit', () => {
     const request = savePayoutMethod(app.services.firestore, { ...method, createdAt: 1 });
 
     await expect(request).rejects.toMatchObject({ code: 'permission_denied' });
+  });
+});
+
+describe('the order of writes', () => {
+  test('the later value is kept while a new window starts', async () => {
+    const { app, trader } = await openProfile(stack);
+    const { firestore } = app.services;
+    const windowStart = updateProfile(firestore, trader.id, { country: 'KE' });
+    const earlierWrite = updateProfile(firestore, trader.id, { showOnLeaderboard: true });
+    await windowStart;
+
+    await updateProfile(firestore, trader.id, { showOnLeaderboard: false });
+    await earlierWrite;
+
+    expect(await getProfile(trader)).toMatchObject({ showOnLeaderboard: false });
+  });
+
+  test('a repeated deletion does not remove a later method with the same id', async () => {
+    const { app, trader } = await openProfile(stack);
+    const { firestore } = app.services;
+    const method = await storePayoutMethod(stack.services, trader.id, BANK_DESTINATION);
+    await deletePayoutMethod(firestore, trader.id, method.id);
+
+    await Promise.allSettled([
+      deletePayoutMethod(firestore, trader.id, method.id),
+      savePayoutMethod(firestore, method),
+    ]);
+
+    expect((await stack.firestore.doc(`payoutMethods/${method.id}`).get()).exists).toBe(true);
   });
 });

@@ -22,6 +22,8 @@ interface LimitedWrite {
   addWrites: (batch: WriteBatch) => void;
 }
 
+const lastCommitByCounterPath = new Map<string, Promise<void>>();
+
 function isDenied(error: unknown): boolean {
   return toRequestError(error).code === 'permission_denied';
 }
@@ -65,23 +67,32 @@ async function isLimitReached(firestore: Firestore, write: LimitedWrite): Promis
   return (await findDocument(getCounterReference(firestore, write))) !== null;
 }
 
+async function commitWithinLimit(firestore: Firestore, write: LimitedWrite): Promise<void> {
+  try {
+    await commitInCurrentOrNewWindow(firestore, write);
+  } catch (error) {
+    if (!isDenied(error)) throw error;
+    if (await isLimitReached(firestore, write)) {
+      const message = `The write counter of ${write.collectionName} is at its limit`;
+      throw new RequestError('rate_limited', message, { cause: error });
+    }
+    // Another device may have started the new window first. An invalid write is denied again.
+    await commitInCurrentOrNewWindow(firestore, write);
+  }
+}
+
 /**
  * Commits `write` with the counter that `firestore.rules` requires, and rejects with `rate_limited`
- * past the limit. It reads nothing first, so listeners show the change at once, and it uses only
- * the server's clock.
+ * past the limit. It waits for the counter's previous commit, even one that has timed out, because
+ * a retry of that commit would otherwise overwrite this one.
  */
 export function commitLimitedWrite(firestore: Firestore, write: LimitedWrite): Promise<void> {
-  return sendRequest(async () => {
-    try {
-      await commitInCurrentOrNewWindow(firestore, write);
-    } catch (error) {
-      if (!isDenied(error)) throw error;
-      if (await isLimitReached(firestore, write)) {
-        const message = `The write counter of ${write.collectionName} is at its limit`;
-        throw new RequestError('rate_limited', message, { cause: error });
-      }
-      // A concurrent write may have started the new window first. An invalid write is denied again.
-      await commitInCurrentOrNewWindow(firestore, write);
-    }
+  const { path } = getCounterReference(firestore, write);
+  const startCommit = (): Promise<void> => commitWithinLimit(firestore, write);
+  return sendRequest(() => {
+    const previousCommit = lastCommitByCounterPath.get(path) ?? Promise.resolve();
+    const commit = previousCommit.then(startCommit, startCommit);
+    lastCommitByCounterPath.set(path, commit);
+    return commit;
   });
 }
