@@ -60,11 +60,13 @@ service cloud.firestore {
     // Limits the rate of a user's commits to one collection. A commit either adds 1 to the count
     // of the current window, or starts a new window once the current one is 60 s old.
     match /users/{userId}/writeCounters/{collectionName} {
+      // A commit may make 20 document access calls, and Firestore does not guarantee to cache
+      // repeated ones. Each notification makes 2, and the counter up to 2.
       function getLimits() {
         return {
           'users': { 'commitsPerWindow': 60, 'documentsPerCommit': 1 },
           'payoutMethods': { 'commitsPerWindow': 30, 'documentsPerCommit': 1 },
-          'notifications': { 'commitsPerWindow': 60, 'documentsPerCommit': 100 },
+          'notifications': { 'commitsPerWindow': 120, 'documentsPerCommit': 9 },
           'tickets': { 'commitsPerWindow': 1, 'documentsPerCommit': 1 }
         }[collectionName];
       }

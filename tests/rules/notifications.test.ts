@@ -51,12 +51,12 @@ describe('one commit', () => {
     await batch.commit();
   }
 
-  test('marks 100 notifications', async () => {
-    await assertSucceeds(markNotificationsRead(100));
+  test('marks 9 notifications', async () => {
+    await assertSucceeds(markNotificationsRead(9));
   });
 
-  test('cannot mark 101 notifications', async () => {
-    await assertFails(markNotificationsRead(101));
+  test('cannot mark 10 notifications', async () => {
+    await assertFails(markNotificationsRead(10));
   });
 
   test('cannot mark a notification that its counter does not list', async () => {

@@ -13,7 +13,7 @@ import { fetchDocuments, findDocument } from '../firebase/queries';
 import { subscribeToQuery, type Observer, type Unsubscribe } from '../firebase/subscriptions';
 
 /** The most notifications that `firestore.rules` allows in one commit. */
-const MARK_READ_BATCH_SIZE = 100;
+const MARK_READ_BATCH_SIZE = 9;
 
 export function subscribeToNotifications(
   firestore: Firestore,
