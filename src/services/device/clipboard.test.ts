@@ -48,6 +48,15 @@ test('clears a password that expired in the background on return to the foregrou
   expect(getClipboardText()).toBe('');
 });
 
+test('counts the time that the phone was asleep, when no timer advances', () => {
+  focusManager.setFocused(false);
+  jest.setSystemTime(Date.now() + TIMEOUT_MS);
+
+  focusManager.setFocused(true);
+
+  expect(getClipboardText()).toBe('');
+});
+
 test('restarts the timeout for a second password', async () => {
   await jest.advanceTimersByTimeAsync(TIMEOUT_MS - 1);
 

@@ -11,18 +11,18 @@ let cancelPasswordTimeout: (() => void) | null = null;
 /** Returns the function that cancels the timeout. */
 function startPasswordTimeout(): () => void {
   const timeoutMs = COPIED_PASSWORD_TIMEOUT_MINUTES * MINUTE_MS;
-  let isExpired = false;
+  const expiresAt = Date.now() + timeoutMs;
 
   // An iOS app in the background cannot write to the clipboard.
-  function clearExpiredPassword(): void {
-    if (isExpired && focusManager.isFocused()) void clearCopiedPassword();
+  function clearPasswordIfFocused(): void {
+    if (focusManager.isFocused()) void clearCopiedPassword();
   }
 
-  const timer = setTimeout(() => {
-    isExpired = true;
-    clearExpiredPassword();
-  }, timeoutMs);
-  const unsubscribeFromFocus = focusManager.subscribe(clearExpiredPassword);
+  const timer = setTimeout(clearPasswordIfFocused, timeoutMs);
+  // Compares clock times, because an Android timer does not advance while the phone sleeps.
+  const unsubscribeFromFocus = focusManager.subscribe(() => {
+    if (Date.now() >= expiresAt) clearPasswordIfFocused();
+  });
   return () => {
     clearTimeout(timer);
     unsubscribeFromFocus();
