@@ -1,7 +1,8 @@
+import { getDefaultHeaderHeight } from '@react-navigation/elements';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { dismissToast, useToastStore } from '../../../stores/toastStore';
 import { playHaptic } from '../../../styles/haptics';
@@ -18,6 +19,7 @@ const HAPTICS_BY_TONE = {
 
 export function ToastHost(): ReactElement | null {
   const insets = useSafeAreaInsets();
+  const headerHeight = getDefaultHeaderHeight(useSafeAreaFrame(), false, insets.top);
   const toast = useToastStore((state) => state.toast);
   const tone = toast?.tone ?? 'profit';
 
@@ -35,11 +37,14 @@ export function ToastHost(): ReactElement | null {
   }
 
   if (!toast) return null;
+  // A toast leaves the back button usable. A push, which has an action, covers the header like a
+  // system notification, because below the header a loss warning would hide Home's equity.
+  const topOffset = toast.onPress ? insets.top : headerHeight;
   return (
     <Animated.View
       entering={FadeInUp}
       exiting={FadeOutUp}
-      style={[styles.container, { top: insets.top + spacing.xs }]}
+      style={[styles.container, { top: topOffset + spacing.xs }]}
     >
       <Pressable
         role="button"
