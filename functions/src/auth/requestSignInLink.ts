@@ -9,7 +9,7 @@ import { enforceRateLimit } from '../callables/rateLimit';
 import { getErrorMessage } from '../errorMessage';
 
 const MAX_LINKS_PER_WINDOW = 5;
-/** Every link outlasts its window, so a stranger who uses up the limit cannot block the sign-in. */
+/** Every link outlasts its window, so a third party who exhausts the limit cannot block sign-in. */
 const RATE_LIMIT_WINDOW_MS = SIGN_IN_CODE_VALIDITY_MINUTES * MINUTE_MS;
 /** Long enough for an SMTP delivery, since the runtime throttles work that outlasts the response. */
 const RESPONSE_DELAY_MS = 4 * SECOND_MS;
