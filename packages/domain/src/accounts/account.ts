@@ -29,7 +29,7 @@ export interface PhaseFigures extends DayStart {
   equityCents: number;
   highWatermarkCents: number;
   tradingDays: number;
-  /** Sorted and space-separated. As an array, a year of dates would triple the time to load a shard. */
+  /** Sorted and space-separated. With an array, a shard's load time would grow with its history. */
   tradingDates: string;
   openTrades: OpenTrade[];
   /** `serverTime` of the last applied record. Null, like the next two fields, before the first. */
