@@ -103,4 +103,5 @@ afterEach(uninstallApp);
 
 // Under load the emulator sometimes corrupts a listen stream, and the SDK then backs off for a
 // minute: https://github.com/firebase/firebase-tools/issues/8654
+// It can also fail to deliver a write that commits while a listener is being added.
 jest.retryTimes(2, { logErrorsBeforeRetry: true });
