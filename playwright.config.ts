@@ -7,7 +7,7 @@ import { findChromium } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
-  globalSetup: './e2e/support/globalSetup.ts',
+  globalSetup: './tests/support/requireEmulators.ts',
   // Files run in parallel, so tests that change the same shared document belong in one file.
   workers: 3,
   forbidOnly: Boolean(process.env.CI),
