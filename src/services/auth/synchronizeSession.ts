@@ -14,15 +14,10 @@ import { clearUserCaches, readCachedSession, writeCachedSession } from '../cache
 import type { FirebaseHandles } from '../firebase/firebaseHandles';
 import { hasProfile } from '../profile/profile';
 import { sendRequest } from '../requests/sendRequest';
+import { createTaskQueue } from '../taskQueue';
 
-let lastTask: Promise<unknown> = Promise.resolve();
-
-/** Runs `task` after the earlier ones, so that the session never shows a half-finished step. */
-export function enqueueSessionTask(task: () => Promise<void>): Promise<void> {
-  const result = lastTask.then(task, task);
-  lastTask = result;
-  return result;
-}
+/** Runs a task after the earlier ones, so that the session never shows a half-finished step. */
+export const enqueueSessionTask = createTaskQueue();
 
 export function toSessionUser({ uid, email }: User): SessionUser {
   return { id: uid, email: email ?? '' };

@@ -12,6 +12,7 @@ import {
 import { findDocument } from './queries';
 import { RequestError, toRequestError } from '../requests/RequestError';
 import { sendRequest } from '../requests/sendRequest';
+import { createTaskQueue, type EnqueueTask } from '../taskQueue';
 
 interface LimitedWrite {
   userId: string;
@@ -22,7 +23,7 @@ interface LimitedWrite {
   addWrites: (batch: WriteBatch) => void;
 }
 
-const lastCommitByCounterPath = new Map<string, Promise<void>>();
+const queuesByCounterPath = new Map<string, EnqueueTask>();
 
 function isDenied(error: unknown): boolean {
   return toRequestError(error).code === 'permission_denied';
@@ -88,11 +89,7 @@ async function commitWithinLimit(firestore: Firestore, write: LimitedWrite): Pro
  */
 export function commitLimitedWrite(firestore: Firestore, write: LimitedWrite): Promise<void> {
   const { path } = getCounterReference(firestore, write);
-  const startCommit = (): Promise<void> => commitWithinLimit(firestore, write);
-  return sendRequest(() => {
-    const previousCommit = lastCommitByCounterPath.get(path) ?? Promise.resolve();
-    const commit = previousCommit.then(startCommit, startCommit);
-    lastCommitByCounterPath.set(path, commit);
-    return commit;
-  });
+  const enqueueCommit = queuesByCounterPath.get(path) ?? createTaskQueue();
+  queuesByCounterPath.set(path, enqueueCommit);
+  return sendRequest(() => enqueueCommit(() => commitWithinLimit(firestore, write)));
 }

@@ -9,6 +9,7 @@ import type { AppServices } from '../appServices';
 import { callFunction } from '../firebase/callFunction';
 import { toRequestError } from '../requests/RequestError';
 import { sendRequest } from '../requests/sendRequest';
+import { createTaskQueue } from '../taskQueue';
 
 /** Outside the user cache: it outlasts a sign-out until the server has removed the token. */
 const REGISTRATION_ID_KEY = 'pushRegistrationId';
@@ -36,7 +37,7 @@ async function removeRegistration(services: AppServices): Promise<void> {
  */
 export function trackPushRegistration(services: AppServices): () => void {
   const { pushService, crashReporter } = services;
-  let lastUpdate = Promise.resolve();
+  const enqueueTask = createTaskQueue();
   let savedRegistrationKey: string | null = null;
 
   async function updateRegistration(): Promise<void> {
@@ -55,7 +56,7 @@ export function trackPushRegistration(services: AppServices): () => void {
   }
 
   function enqueueUpdate(): void {
-    lastUpdate = lastUpdate.then(updateRegistration).catch((error: unknown) => {
+    enqueueTask(updateRegistration).catch((error: unknown) => {
       if (toRequestError(error).code === 'unknown')
         crashReporter.reportError(toRequestError(error));
     });
