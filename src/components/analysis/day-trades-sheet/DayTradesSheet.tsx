@@ -23,12 +23,11 @@ export function DayTradesSheet({
   ...sheetProps
 }: DayTradesSheetProps): ReactElement {
   const getTradeCountLabel = useTradeCountLabel();
-  const totalRows = Object.values(phaseRecord.performance.byDay)
-    .filter(({ key }) => key === day)
-    .map(({ tradeCount, netProfitCents }) => ({
-      label: getTradeCountLabel(tradeCount),
-      value: <MoneyText cents={netProfitCents} isSigned />,
-    }));
+  const dayResult = phaseRecord.performance.byDay[day];
+  const totalRow = dayResult && {
+    label: getTradeCountLabel(dayResult.tradeCount),
+    value: <MoneyText cents={dayResult.netProfitCents} isSigned />,
+  };
 
   return (
     <BottomSheet
@@ -41,7 +40,7 @@ export function DayTradesSheet({
           phaseRecord={phaseRecord}
           closeDay={day}
           sortDirection="asc"
-          header={<LabeledValueCard rows={totalRows} />}
+          header={<LabeledValueCard rows={totalRow ? [totalRow] : []} />}
         />
       </View>
     </BottomSheet>
